@@ -1,0 +1,130 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { createAccountStorage } from "../utils/accountStorage";
+import { fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
+import { createApiClient } from "./client";
+
+const CACHED_USER_KEY = "session.user";
+
+/**
+ * Holds the signed-in account. The state is { status, user, apiClient, accountStorage }, where
+ * `status` is "loading", "signedIn", "signedOut", or "refused" after the server rejected the token.
+ */
+export function createSessionStore({
+  apiConfig,
+  clock,
+  keyValueStorage,
+  signInFlow,
+  tokenStorage
+}) {
+  const listeners = new Set();
+  let state = { status: "loading", user: null };
+  let session = null;
+
+  function setState(nextState) {
+    state = nextState;
+    listeners.forEach((listener) => listener());
+  }
+
+  /** Publishes `user`, overlaid with the changes that the server has not received yet. */
+  async function publishUser(user) {
+    const { apiClient, accountStorage, pendingChanges } = session;
+    const currentUser = { ...user, ...pendingChanges };
+    setState({ status: "signedIn", user: currentUser, apiClient, accountStorage });
+    await accountStorage.setValue("pendingAccountChanges", pendingChanges);
+    await keyValueStorage.setItem(CACHED_USER_KEY, JSON.stringify(currentUser));
+  }
+
+  async function startSession(token, user) {
+    const accountStorage = createAccountStorage(keyValueStorage, user.id);
+    const newSession = {
+      token,
+      accountStorage,
+      pendingChanges: await accountStorage.getValue("pendingAccountChanges"),
+      apiClient: createApiClient({
+        apiConfig,
+        getToken: () => newSession.token,
+        onUnauthorized: () => session === newSession && endSession("refused")
+      })
+    };
+    session = newSession;
+    await publishUser(user);
+  }
+
+  async function endSession(status) {
+    session = null;
+    setState({ status, user: null });
+    await tokenStorage.removeToken();
+    await keyValueStorage.removeItem(CACHED_USER_KEY);
+  }
+
+  async function refreshTokenDaily(activeSession) {
+    const refreshedAt = await activeSession.accountStorage.getValue("tokenRefreshedAt");
+    if (Math.abs(clock.now() - refreshedAt) < millisecondsInDay) {
+      return;
+    }
+    const { token } = await refreshToken(activeSession.apiClient);
+    if (session === activeSession) {
+      session.token = token;
+      await tokenStorage.setToken(token);
+      await activeSession.accountStorage.setValue("tokenRefreshedAt", clock.now());
+    }
+  }
+
+  return {
+    getState: () => state,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Starts the cached session without using the network. */
+    async restoreSession() {
+      const token = await tokenStorage.getToken();
+      const user = JSON.parse(await keyValueStorage.getItem(CACHED_USER_KEY));
+      // The iOS keychain survives an uninstall, so a token can exist without its user.
+      await (token && user ? startSession(token, user) : endSession("signedOut"));
+    },
+
+    /** Opens the sign-in page. Does nothing if the user closes it. */
+    async signIn() {
+      const credentials = await signInFlow.authorize();
+      if (credentials) {
+        await tokenStorage.setToken(credentials.token);
+        await startSession(credentials.token, credentials.user);
+      }
+    },
+
+    /** Works offline: a token that could not be revoked is erased here and expires on the server. */
+    async signOut() {
+      const apiClient = session?.apiClient;
+      await endSession("signedOut");
+      if (apiClient) {
+        revokeSession(apiClient).catch(() => {});
+      }
+    },
+
+    /** Applies `changes` at once; `syncAccount` sends them to the server. */
+    updateUser(changes) {
+      session.pendingChanges = { ...session.pendingChanges, ...changes };
+      return publishUser(state.user);
+    },
+
+    /** Sends pending account changes, reads the server's copy and keeps the token valid. */
+    async syncAccount() {
+      const activeSession = session;
+      const { apiClient, pendingChanges } = activeSession;
+      const user = await (pendingChanges
+        ? patchAccount(apiClient, pendingChanges)
+        : fetchAccount(apiClient));
+      if (session !== activeSession) {
+        return;
+      }
+      if (session.pendingChanges === pendingChanges) {
+        session.pendingChanges = null;
+      }
+      await publishUser(user);
+      await refreshTokenDaily(activeSession);
+    }
+  };
+}

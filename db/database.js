@@ -1,0 +1,84 @@
+import { applyMigrations } from "./migrations";
+import { RECORD_TYPES } from "./recordTypes";
+
+const TABLE_NAMES = Object.values(RECORD_TYPES).map(({ table }) => table);
+
+/** Adds to `tableNames` each record table that `sql` mentions. */
+export function collectTableNames(sql, tableNames) {
+  TABLE_NAMES.filter((name) => sql.includes(name)).forEach((name) => tableNames.add(name));
+}
+
+export function buildDatabaseName(userId) {
+  return `diary-${userId}.db`;
+}
+
+/** Opens and migrates the diary of `userId`. */
+export async function openDatabase({ sqlite, clock, createId }, userId) {
+  const connection = await sqlite.openDatabaseAsync(buildDatabaseName(userId));
+  try {
+    await connection.execAsync("PRAGMA journal_mode = WAL");
+    await applyMigrations(connection);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+
+  const listeners = new Set();
+  let queueTail = Promise.resolve();
+
+  // Transactions share one connection, so they must not overlap.
+  function enqueueTask(task) {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => {});
+    return result;
+  }
+
+  const listRows = (sql, parameters = []) => connection.getAllAsync(sql, parameters);
+  const getRow = (sql, parameters = []) => connection.getFirstAsync(sql, parameters);
+
+  async function runTransaction(operation, origin) {
+    const tableNames = new Set();
+    const transaction = {
+      now: clock.now(),
+      listRows,
+      getRow,
+      async execute(sql, parameters = []) {
+        const { changes } = await connection.runAsync(sql, parameters);
+        if (changes > 0) {
+          collectTableNames(sql, tableNames);
+        }
+        return changes;
+      }
+    };
+    let result;
+    try {
+      await connection.withTransactionAsync(async () => {
+        result = await operation(transaction);
+      });
+    } finally {
+      // Notify after a rollback too: a concurrent query may have read the discarded rows.
+      if (tableNames.size > 0) {
+        [...listeners].forEach((listener) => listener({ tableNames, origin }));
+      }
+    }
+    return result;
+  }
+
+  return {
+    userId,
+    createId,
+    listRows,
+    getRow,
+
+    /** Queues `operation(transaction)`. Sync passes the origin "sync" to ignore its own writes. */
+    write: (operation, origin = "local") => enqueueTask(() => runTransaction(operation, origin)),
+
+    /** Calls `listener({ tableNames, origin })` after each write. Returns the unsubscribe function. */
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    close: () => enqueueTask(() => connection.closeAsync())
+  };
+}

@@ -1,0 +1,33 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+function getFile(path) {
+  return new File(Paths.document, path);
+}
+
+function prepareFile(path) {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function deleteIfPresent(entry) {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+/** Stores photo files. Each `path` is relative to the document directory. */
+export const photoStorage = {
+  /** Returns the URI that an image component or a native module can open. */
+  resolveUri: (path) => getFile(path).uri,
+  hasFile: async (path) => getFile(path).exists,
+  readBytes: (path) => getFile(path).bytes(),
+  writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
+  /** Moves the temporary file at `sourceUri` to `path`. */
+  importFile: async (sourceUri, path) =>
+    new File(sourceUri).move(prepareFile(path), { overwrite: true }),
+  deleteFile: async (path) => deleteIfPresent(getFile(path)),
+  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+  /** Deletes a file that a picker or another native module left in the cache directory. */
+  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri))
+};

@@ -1,0 +1,4 @@
+const { TestEnvironment } = require("jest-environment-node");
+const addTimeZoneControl = require("./addTimeZoneControl");
+
+module.exports = addTimeZoneControl(TestEnvironment);

@@ -1,0 +1,33 @@
+import { randomUUID } from "node:crypto";
+import { createFakeBilling } from "../../dev/fakeBilling";
+import { createTestClock, createTestState } from "./deviceState";
+import { createMemorySqlite } from "./memorySqlite";
+import {
+  createMemoryKeyValueStorage,
+  createMemoryPhotoStorage,
+  createMemoryTokenStorage
+} from "./memoryStorage";
+
+/** Returns the services of one phone, whose clock reads 10:00 on Sunday 14 March 2027. */
+export async function createTestServices() {
+  const clock = createTestClock("2027-03-14T10:00:00");
+  const billing = createFakeBilling(clock, { status: "active" });
+  return {
+    apiConfig: {
+      baseURL: "https://api.stamplet.test",
+      adapter: () => Promise.reject(new Error("Network Error"))
+    },
+    appState: createTestState("active"),
+    billing,
+    clock,
+    createBilling: () => billing,
+    createId: randomUUID,
+    keyValueStorage: createMemoryKeyValueStorage(),
+    network: createTestState({ isOnline: true, isMetered: false }),
+    openSystemSettings: jest.fn(),
+    photoStorage: createMemoryPhotoStorage(),
+    signInFlow: { authorize: jest.fn() },
+    sqlite: await createMemorySqlite(),
+    tokenStorage: createMemoryTokenStorage()
+  };
+}
