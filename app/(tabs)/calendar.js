@@ -1,0 +1,6 @@
+import Screen from "../../components/common/Screen";
+import TitleHeader from "../../components/Header/TitleHeader";
+
+export default function CalendarScreen() {
+  return <Screen isTab header={<TitleHeader title="Calendar" />} />;
+}

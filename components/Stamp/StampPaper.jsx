@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { PAPER_COLORS } from "../../constants/theme";
+import { PERFORATION_PATH, STAMP_UNITS } from "../../utils/stampGeometry";
+
+// Offset copies of the outline follow the holes, and cost far less on Android than a blur filter.
+const SHADOW_LAYERS = [
+  { transform: "translate(0.5 2)", fillOpacity: 0.06 },
+  { transform: "translate(0.2 0.9)", fillOpacity: 0.13 }
+];
+const CANVAS_UNITS = STAMP_UNITS + 3;
+
+/** A perforated square of paper with its shadow. `children` are drawn on it. */
+export default function StampPaper({ size, color = PAPER_COLORS.stamp, children, style }) {
+  const canvasSize = (size * CANVAS_UNITS) / STAMP_UNITS;
+  return (
+    <View style={[{ width: size, height: size }, style]}>
+      <Svg
+        aria-hidden
+        pointerEvents="none"
+        width={canvasSize}
+        height={canvasSize}
+        viewBox={`0 0 ${CANVAS_UNITS} ${CANVAS_UNITS}`}
+        style={styles.paper}
+      >
+        {SHADOW_LAYERS.map((layer) => (
+          <Path key={layer.transform} d={PERFORATION_PATH} fill={PAPER_COLORS.shadow} {...layer} />
+        ))}
+        <Path d={PERFORATION_PATH} fill={color} />
+      </Svg>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { position: "absolute", top: 0, left: 0 }
+});

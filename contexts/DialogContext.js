@@ -1,0 +1,48 @@
+import { createContext, useContext, useMemo, useRef, useState } from "react";
+import ConfirmationDialog from "../components/Modal/ConfirmationDialog";
+import TextPromptSheet from "../components/Modal/TextPromptSheet";
+
+const DialogContext = createContext(null);
+
+export function DialogProvider({ children }) {
+  const [dialog, setDialog] = useState(null);
+  const isOpenRef = useRef(false);
+
+  const dialogs = useMemo(() => {
+    function openDialog(Component, props, cancelResult) {
+      // A request made while a dialog is open (a double tap) resolves as cancelled.
+      if (isOpenRef.current) {
+        return Promise.resolve(cancelResult);
+      }
+      isOpenRef.current = true;
+      return new Promise((resolve) => {
+        function onClosed(result) {
+          isOpenRef.current = false;
+          setDialog(null);
+          resolve(result);
+        }
+        setDialog({ Component, props: { ...props, onClosed } });
+      });
+    }
+    return {
+      requestConfirmation: (props) => openDialog(ConfirmationDialog, props, false),
+      requestText: (props) => openDialog(TextPromptSheet, props, null)
+    };
+  }, []);
+
+  return (
+    <DialogContext value={dialogs}>
+      {children}
+      {dialog && <dialog.Component {...dialog.props} />}
+    </DialogContext>
+  );
+}
+
+/**
+ * Returns `requestConfirmation(props)`, which resolves to a boolean, and `requestText(props)`,
+ * which resolves to the text or null; see ConfirmationDialog and TextPromptSheet for the props.
+ * Both resolve after the dialog has closed, because iOS presents only one modal at a time.
+ */
+export function useDialogs() {
+  return useContext(DialogContext);
+}

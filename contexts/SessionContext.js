@@ -1,0 +1,28 @@
+import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
+import { createSessionStore } from "../api/sessionStore";
+import { useServices } from "./ServicesContext";
+
+const SessionContext = createContext(null);
+
+export function SessionProvider({ children }) {
+  const services = useServices();
+  const [store] = useState(() => createSessionStore(services));
+  const [restoreError, setRestoreError] = useState(null);
+
+  useEffect(() => {
+    store.restoreSession().catch(setRestoreError);
+  }, [store]);
+
+  if (restoreError) {
+    throw restoreError;
+  }
+  return <SessionContext value={store}>{children}</SessionContext>;
+}
+
+/** Returns the session's state and actions; see `createSessionStore`. */
+export function useSession() {
+  const { getState, subscribe, signIn, signOut, updateUser, syncAccount } =
+    useContext(SessionContext);
+  const state = useSyncExternalStore(subscribe, getState);
+  return { ...state, signIn, signOut, updateUser, syncAccount };
+}

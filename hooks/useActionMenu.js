@@ -1,0 +1,40 @@
+import { useActionSheet } from "@expo/react-native-action-sheet";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RADII, TEXT_VARIANTS } from "../constants/theme";
+import { useTheme } from "./useTheme";
+
+/** Returns `showActionMenu({ title, actions: [{ label, onPress, isDestructive }] })`. */
+export function useActionMenu() {
+  const { showActionSheetWithOptions } = useActionSheet();
+  const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return function showActionMenu({ title, actions }) {
+    showActionSheetWithOptions(
+      {
+        title,
+        options: [...actions.map((action) => action.label), "Cancel"],
+        cancelButtonIndex: actions.length,
+        destructiveButtonIndex: actions.flatMap((action, index) =>
+          action.isDestructive ? [index] : []
+        ),
+        tintColor: colors.text,
+        userInterfaceStyle: isDark ? "dark" : "light",
+        // iOS shows its own sheet and ignores the remaining options.
+        useModal: true,
+        destructiveColor: colors.danger,
+        titleTextStyle: { ...TEXT_VARIANTS.heading, color: colors.text },
+        textStyle: TEXT_VARIANTS.body,
+        containerStyle: {
+          backgroundColor: colors.surface,
+          borderTopLeftRadius: RADII.card,
+          borderTopRightRadius: RADII.card,
+          paddingHorizontal: 14,
+          paddingTop: 12,
+          paddingBottom: insets.bottom + 8
+        }
+      },
+      (selectedIndex) => actions[selectedIndex]?.onPress()
+    );
+  };
+}
