@@ -55,7 +55,12 @@ module.exports = defineConfig([
     }
   },
   {
-    files: ["*.config.js", "**/*.mjs", ...TOOLING_DIRECTORIES.map((name) => `${name}/**/*.js`)],
+    files: [
+      "*.config.js",
+      "plugins/*.js",
+      "**/*.mjs",
+      ...TOOLING_DIRECTORIES.map((name) => `${name}/**/*.js`)
+    ],
     languageOptions: { globals: globals.node }
   },
   {
