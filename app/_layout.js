@@ -9,6 +9,8 @@ import { SessionProvider } from "../contexts/SessionContext";
 import { ToastProvider } from "../contexts/ToastContext";
 import { useTheme } from "../hooks/useTheme";
 
+export { default as ErrorBoundary } from "../components/Shell/ErrorScreen";
+
 SplashScreen.preventAutoHideAsync();
 
 export default function AppLayout() {

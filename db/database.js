@@ -12,17 +12,24 @@ export function buildDatabaseName(userId) {
   return `diary-${userId}.db`;
 }
 
-/** Opens and migrates the diary of `userId`. */
-export async function openDatabase({ sqlite, clock, createId }, userId) {
-  const connection = await sqlite.openDatabaseAsync(buildDatabaseName(userId));
+export class DatabaseOpenError extends Error {}
+
+async function openConnection(sqlite, databaseName) {
+  let connection;
   try {
+    connection = await sqlite.openDatabaseAsync(databaseName);
     await connection.execAsync("PRAGMA journal_mode = WAL");
     await applyMigrations(connection);
+    return connection;
   } catch (error) {
-    await connection.closeAsync();
-    throw error;
+    await connection?.closeAsync();
+    throw new DatabaseOpenError(`cannot open ${databaseName}: ${error.message}`, { cause: error });
   }
+}
 
+/** Opens and migrates the diary of `userId`. */
+export async function openDatabase({ sqlite, clock, createId }, userId) {
+  const connection = await openConnection(sqlite, buildDatabaseName(userId));
   const listeners = new Set();
   let queueTail = Promise.resolve();
 

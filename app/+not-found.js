@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
+import ActionButton from "../components/common/ActionButton";
+import EmptyState from "../components/common/EmptyState";
+import Screen from "../components/common/Screen";
+import { useSession } from "../contexts/SessionContext";
+
+function getHomePath(user) {
+  if (user === null) {
+    return "/welcome";
+  }
+  return user.onboardingDone ? "/" : "/signature-setup";
+}
+
+export default function UnknownLinkScreen() {
+  const { user } = useSession();
+  return (
+    <Screen>
+      <EmptyState
+        icon={MapPinOffIcon}
+        title="Address unknown"
+        message="That link doesn’t lead anywhere in Stamplet."
+      >
+        <ActionButton
+          label="Back to Stamplet"
+          onPress={() => router.dismissTo(getHomePath(user))}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
