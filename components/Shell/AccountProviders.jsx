@@ -1,14 +1,23 @@
+import { AppLockProvider } from "../../contexts/AppLockContext";
 import { DatabaseProvider } from "../../contexts/DatabaseContext";
 import { DialogProvider } from "../../contexts/DialogContext";
 import { EntitlementProvider } from "../../contexts/EntitlementContext";
+import { ReminderProvider } from "../../contexts/ReminderContext";
+import AppLockGate from "../Lock/AppLockGate";
 
 /** Mounts everything that belongs to one account; signing out unmounts it. */
 export default function AccountProviders({ userId, children }) {
   return (
-    <DatabaseProvider userId={userId}>
-      <EntitlementProvider>
-        <DialogProvider>{children}</DialogProvider>
-      </EntitlementProvider>
-    </DatabaseProvider>
+    <AppLockProvider>
+      <AppLockGate>
+        <DatabaseProvider userId={userId}>
+          <ReminderProvider>
+            <EntitlementProvider>
+              <DialogProvider>{children}</DialogProvider>
+            </EntitlementProvider>
+          </ReminderProvider>
+        </DatabaseProvider>
+      </AppLockGate>
+    </AppLockProvider>
   );
 }

@@ -1,9 +1,12 @@
 import { useSession } from "../../contexts/SessionContext";
+import { useReminderLifecycle } from "../../hooks/useReminderLifecycle";
 import AccountProviders from "./AccountProviders";
 import AppNavigator from "./AppNavigator";
 
 export default function SessionGate() {
   const { status, user } = useSession();
+  useReminderLifecycle(status);
+
   if (status === "loading") {
     return null;
   }

@@ -7,6 +7,8 @@ import {
   createMemoryPhotoStorage,
   createMemoryTokenStorage
 } from "./memoryStorage";
+import { createTestBiometrics } from "./testBiometrics";
+import { createTestNotifications } from "./testNotifications";
 
 /** Returns the services of one phone, whose clock reads 10:00 on Sunday 14 March 2027. */
 export async function createTestServices() {
@@ -18,12 +20,15 @@ export async function createTestServices() {
       adapter: () => Promise.reject(new Error("Network Error"))
     },
     appState: createTestState("active"),
+    appSwitcher: { setPreviewHidden: jest.fn() },
     billing,
+    biometrics: createTestBiometrics(),
     clock,
     createBilling: () => billing,
     createId: randomUUID,
     keyValueStorage: createMemoryKeyValueStorage(),
     network: createTestState({ isOnline: true, isMetered: false }),
+    notifications: createTestNotifications(),
     openSystemSettings: jest.fn(),
     photoStorage: createMemoryPhotoStorage(),
     signInFlow: { authorize: jest.fn() },

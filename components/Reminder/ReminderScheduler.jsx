@@ -1,0 +1,32 @@
+import { useEffect, useRef } from "react";
+import { useServices } from "../../contexts/ServicesContext";
+import { listStampedDayDates } from "../../db/stampedDays";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useToday } from "../../hooks/useToday";
+import { planReminders } from "../../utils/reminders";
+
+/** Keeps the scheduled notifications in step with `reminder`, the diary and the time zone. */
+export default function ReminderScheduler({ reminder }) {
+  const { appState, clock, notifications } = useServices();
+  const stampedDayDates = useLiveQuery(listStampedDayDates, useToday());
+  const scheduledJsonRef = useRef(null);
+
+  useEffect(() => {
+    if (!stampedDayDates) {
+      return undefined;
+    }
+    async function updateSchedule() {
+      const isPermitted = reminder.isEnabled && (await notifications.hasPermission());
+      const reminders = isPermitted ? planReminders(reminder, stampedDayDates, clock.now()) : [];
+      const json = JSON.stringify(reminders);
+      if (json !== scheduledJsonRef.current) {
+        scheduledJsonRef.current = json;
+        await notifications.scheduleReminders(reminders);
+      }
+    }
+    updateSchedule();
+    return appState.subscribe((status) => status === "active" && updateSchedule());
+  }, [appState, clock, notifications, reminder, stampedDayDates]);
+
+  return null;
+}

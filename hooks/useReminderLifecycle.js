@@ -1,0 +1,18 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { useServices } from "../contexts/ServicesContext";
+
+/** Opens Today when a reminder is tapped, and cancels reminders while nobody is signed in. */
+export function useReminderLifecycle(sessionStatus) {
+  const { notifications } = useServices();
+
+  useEffect(() => {
+    if (sessionStatus === "signedIn") {
+      return notifications.subscribeToTaps(() => router.dismissTo("/"));
+    }
+    if (sessionStatus !== "loading") {
+      notifications.scheduleReminders([]);
+    }
+    return undefined;
+  }, [notifications, sessionStatus]);
+}

@@ -1,0 +1,3 @@
+export function createTestBiometrics() {
+  return { getMethod: jest.fn(async () => "faceId"), authenticate: jest.fn(async () => true) };
+}
