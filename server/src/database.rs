@@ -1,0 +1,26 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool};
+
+const MAX_CONNECTION_COUNT: u32 = 10;
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+
+/// Applies pending migrations and returns the connection pool.
+pub async fn connect_database(options: PgConnectOptions) -> anyhow::Result<PgPool> {
+    // A direct connection reports why PostgreSQL is unreachable; a pool reports only a timeout.
+    let mut connection = PgConnection::connect_with(&options)
+        .await
+        .context("cannot connect to the database in DATABASE_URL")?;
+    sqlx::migrate!()
+        .run(&mut connection)
+        .await
+        .context("cannot apply migrations")?;
+    connection.close().await?;
+
+    Ok(PgPoolOptions::new()
+        .max_connections(MAX_CONNECTION_COUNT)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect_lazy_with(options))
+}

@@ -1,0 +1,23 @@
+//! Photo upload, download, storage and deletion.
+
+mod deletion;
+mod download;
+mod photo;
+mod photo_key;
+mod store;
+mod upload;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use deletion::{delete_due_media, schedule_account_media_deletion, schedule_media_deletion};
+pub use photo::PhotoProcessor;
+pub use photo_key::get_stamp_id;
+pub use store::{MediaStore, PhotoListing};
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config
+        .app_data(upload::build_multipart_config())
+        .service(upload::upload_photo)
+        .service(download::download_photo)
+        .service(download::download_thumbnail);
+}

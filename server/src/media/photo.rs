@@ -1,0 +1,101 @@
+use std::io::{Cursor, Read};
+use std::sync::Arc;
+
+use actix_multipart::form::tempfile::TempFile;
+use anyhow::Context;
+use image::codecs::jpeg::{JpegDecoder, JpegEncoder};
+use image::{ImageDecoder, ImageEncoder, ImageFormat};
+use tokio::sync::Semaphore;
+
+use crate::error::ApiError;
+
+const MAX_PHOTO_SIDE: u32 = 1600;
+const THUMBNAIL_SIDE: u32 = 400;
+const THUMBNAIL_QUALITY: u8 = 80;
+const MAX_CONCURRENT_DECODES: usize = 2;
+const START_OF_SCAN_MARKER: [u8; 2] = [0xFF, 0xDA];
+const END_OF_IMAGE_MARKER: [u8; 2] = [0xFF, 0xD9];
+const INVALID_JPEG: ApiError =
+    ApiError::UnsupportedMediaType("file must be a complete, decodable JPEG");
+
+pub struct Photo {
+    /// The upload, byte for byte.
+    pub original: Vec<u8>,
+    pub thumbnail: Vec<u8>,
+}
+
+/// Runs image work on blocking threads, a few photos at a time. Waiting uploads stay on disk, so
+/// their number does not affect memory.
+pub struct PhotoProcessor(Arc<Semaphore>);
+
+impl Default for PhotoProcessor {
+    fn default() -> Self {
+        Self(Arc::new(Semaphore::new(MAX_CONCURRENT_DECODES)))
+    }
+}
+
+impl PhotoProcessor {
+    pub async fn process_upload(&self, upload: TempFile) -> Result<Photo, ApiError> {
+        let permit = self
+            .0
+            .clone()
+            .acquire_owned()
+            .await
+            .context("the semaphore is closed")?;
+        let task = tokio::task::spawn_blocking(move || {
+            // The task owns the permit, because it continues when the request is cancelled.
+            let _permit = permit;
+            let mut original = Vec::with_capacity(upload.size);
+            let mut file = upload.file.reopen().context("cannot open the upload")?;
+            file.read_to_end(&mut original)
+                .context("cannot read the upload")?;
+            let thumbnail = create_thumbnail(&original)?;
+            Ok(Photo {
+                original,
+                thumbnail,
+            })
+        });
+        task.await.context("photo processing panicked")?
+    }
+}
+
+/// Validates `jpeg` and returns an upright JPEG of at most `THUMBNAIL_SIDE` pixels a side.
+fn create_thumbnail(jpeg: &[u8]) -> Result<Vec<u8>, ApiError> {
+    // Check the header first: decoding allocates whatever size it declares.
+    let mut header = JpegDecoder::new(Cursor::new(jpeg)).map_err(|_| INVALID_JPEG)?;
+    let (width, height) = header.dimensions();
+    if width.max(height) > MAX_PHOTO_SIDE {
+        return Err(ApiError::ImageTooLarge(format!(
+            "file must be at most {MAX_PHOTO_SIDE} pixels a side, got {width}x{height}"
+        )));
+    }
+    if is_truncated(jpeg) {
+        return Err(INVALID_JPEG);
+    }
+    let mut image =
+        image::load_from_memory_with_format(jpeg, ImageFormat::Jpeg).map_err(|_| INVALID_JPEG)?;
+    if width.max(height) > THUMBNAIL_SIDE {
+        image = image.thumbnail(THUMBNAIL_SIDE, THUMBNAIL_SIDE);
+    }
+    image.apply_orientation(header.orientation().map_err(|_| INVALID_JPEG)?);
+
+    let mut thumbnail = Vec::new();
+    let mut encoder = JpegEncoder::new_with_quality(&mut thumbnail, THUMBNAIL_QUALITY);
+    // Without its color profile, a wide-gamut photo looks duller as a thumbnail.
+    if let Some(profile) = header.icc_profile().map_err(|_| INVALID_JPEG)? {
+        encoder.set_icc_profile(profile).map_err(|_| INVALID_JPEG)?;
+    }
+    encoder
+        .encode_image(&image.into_rgb8())
+        .context("cannot encode the thumbnail")?;
+    Ok(thumbnail)
+}
+
+/// The decoder pads a truncated scan without an error. Scan data never contains either marker, so
+/// the file is complete if an end marker follows its last scan.
+fn is_truncated(jpeg: &[u8]) -> bool {
+    let last_marker = jpeg
+        .windows(2)
+        .rfind(|bytes| *bytes == START_OF_SCAN_MARKER || *bytes == END_OF_IMAGE_MARKER);
+    last_marker != Some(&END_OF_IMAGE_MARKER)
+}

@@ -1,0 +1,187 @@
+use actix_multipart::MultipartError;
+use actix_multipart::form::tempfile::TempFile;
+use actix_multipart::form::text::Text;
+use actix_multipart::form::{MultipartForm, MultipartFormConfig};
+use actix_web::error::PayloadError;
+use actix_web::{ResponseError, post, web};
+use anyhow::{Context, anyhow};
+use chrono::{DateTime, TimeDelta, Utc};
+use serde::Serialize;
+use sqlx::PgExecutor;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::photo_key::generate_photo_key;
+use super::schedule_media_deletion;
+use crate::account::LockedAccount;
+use crate::auth::Session;
+use crate::error::{ApiError, ErrorResponse};
+use crate::state::AppState;
+
+const MAX_PHOTO_BYTES: usize = 8 * 1024 * 1024;
+const MAX_TEXT_FIELD_BYTES: usize = 1024;
+const MAX_PHOTOS_PER_ACCOUNT: i64 = 50_000;
+/// The time after which a stored photo without a committed key counts as orphaned.
+const UPLOAD_COMMIT_TIMEOUT: TimeDelta = TimeDelta::hours(1);
+const PHOTO_TOO_LARGE: ApiError = ApiError::PayloadTooLarge {
+    subject: "file",
+    max_bytes: MAX_PHOTO_BYTES,
+};
+
+#[derive(MultipartForm, ToSchema)]
+#[multipart(duplicate_field = "deny")]
+#[schema(rename_all = "camelCase")]
+struct UploadForm {
+    #[multipart(rename = "stampId")]
+    #[schema(value_type = Uuid)]
+    stamp_id: Text<Uuid>,
+    /// A JPEG of at most 8 MiB and 1600 pixels a side.
+    #[schema(value_type = String, format = Binary, content_media_type = "image/jpeg")]
+    file: TempFile,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct UploadResponse {
+    photo_remote_key: String,
+}
+
+pub fn build_multipart_config() -> MultipartFormConfig {
+    MultipartFormConfig::default()
+        .total_limit(MAX_PHOTO_BYTES + MAX_TEXT_FIELD_BYTES)
+        .memory_limit(MAX_TEXT_FIELD_BYTES)
+        .error_handler(|error, _| convert_multipart_error(error).into())
+}
+
+/// Stores the photo of a pushed stamp and sets the stamp's `photoRemoteKey`.
+///
+/// The stamp takes a new revision and keeps its `updatedAt`. Safe to retry: each upload gets a new
+/// key and replaces the previous photo.
+#[utoipa::path(
+    tag = "media",
+    request_body(content = UploadForm, content_type = "multipart/form-data"),
+    responses(
+        (status = 200, description = "The photo is stored durably", body = UploadResponse),
+        (status = 400, description = "`invalid_request`", body = ErrorResponse),
+        (status = 403, description = "`quota_exceeded`", body = ErrorResponse),
+        (status = 404, description = "`not_found`: the stamp is missing or purged", body = ErrorResponse),
+        (status = 413, description = "`payload_too_large`", body = ErrorResponse),
+        (status = 415, description = "`unsupported_media_type`", body = ErrorResponse),
+        (status = 422, description = "`image_too_large`", body = ErrorResponse),
+    )
+)]
+#[post("/media")]
+pub async fn upload_photo(
+    state: web::Data<AppState>,
+    session: Session,
+    MultipartForm(form): MultipartForm<UploadForm>,
+) -> Result<web::Json<UploadResponse>, ApiError> {
+    if form.file.size > MAX_PHOTO_BYTES {
+        return Err(PHOTO_TOO_LARGE);
+    }
+    let (user_id, stamp_id) = (session.user_id, form.stamp_id.into_inner());
+    check_upload_target(&state.pool, user_id, stamp_id).await?;
+    let photo = state.photo_processor.process_upload(form.file).await?;
+
+    // Queue the deletion before writing, so that no failure from here on leaves an orphan.
+    let photo_key = generate_photo_key(stamp_id);
+    let orphaned_at = state.clock.now() + UPLOAD_COMMIT_TIMEOUT;
+    let photo_keys = std::slice::from_ref(&photo_key);
+    schedule_media_deletion(&state.pool, user_id, photo_keys, orphaned_at).await?;
+    state
+        .media_store
+        .put_photo(user_id, &photo_key, photo)
+        .await?;
+
+    match commit_photo_key(&state, user_id, stamp_id, &photo_key, orphaned_at).await {
+        Ok(()) => Ok(web::Json(UploadResponse {
+            photo_remote_key: photo_key,
+        })),
+        // After a database error the commit may still have succeeded, so the photo must stay.
+        Err(error @ ApiError::Database(_)) => Err(error),
+        Err(error) => {
+            schedule_media_deletion(&state.pool, user_id, photo_keys, state.clock.now()).await?;
+            state.media_deletion_signal.notify_one();
+            Err(error)
+        }
+    }
+}
+
+/// Checks that the stamp can take a photo, and returns the key of the one that it has.
+async fn check_upload_target(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    stamp_id: Uuid,
+) -> Result<Option<String>, ApiError> {
+    let target = sqlx::query!(
+        "SELECT photo_key, photo_count FROM records JOIN users ON users.id = user_id
+         WHERE user_id = $1 AND records.id = $2 AND type = 'stamp' AND data IS NOT NULL",
+        user_id,
+        stamp_id,
+    )
+    .fetch_optional(executor)
+    .await?
+    .ok_or(ApiError::NotFound("stamp"))?;
+    if target.photo_key.is_none() && target.photo_count >= MAX_PHOTOS_PER_ACCOUNT {
+        let message = format!("an account holds at most {MAX_PHOTOS_PER_ACCOUNT} photos");
+        return Err(ApiError::QuotaExceeded(message));
+    }
+    Ok(target.photo_key)
+}
+
+async fn commit_photo_key(
+    state: &AppState,
+    user_id: Uuid,
+    stamp_id: Uuid,
+    photo_key: &str,
+    orphaned_at: DateTime<Utc>,
+) -> Result<(), ApiError> {
+    let mut account = LockedAccount::acquire(&state.pool, user_id)
+        .await?
+        .ok_or(ApiError::Unauthorized)?;
+    let replaced_key = check_upload_target(&mut *account.transaction, user_id, stamp_id).await?;
+    // A missing or rescheduled row means that the deletion job may have removed the objects.
+    sqlx::query!(
+        "DELETE FROM media_deletions WHERE user_id = $1 AND photo_key = $2 AND due_at = $3
+         RETURNING due_at",
+        user_id,
+        photo_key,
+        orphaned_at,
+    )
+    .fetch_optional(&mut *account.transaction)
+    .await?
+    .context("the upload was deleted before its commit")?;
+    sqlx::query!(
+        "UPDATE records SET photo_key = $3, revision = $4
+         WHERE user_id = $1 AND id = $2 AND type = 'stamp'",
+        user_id,
+        stamp_id,
+        photo_key,
+        account.allocate_revision(),
+    )
+    .execute(&mut *account.transaction)
+    .await?;
+    let (replaced_keys, now) = (replaced_key.as_slice(), state.clock.now());
+    schedule_media_deletion(&mut *account.transaction, user_id, replaced_keys, now).await?;
+    account.photo_count += i64::from(replaced_key.is_none());
+    account.commit().await?;
+    if replaced_key.is_some() {
+        state.media_deletion_signal.notify_one();
+    }
+    Ok(())
+}
+
+fn convert_multipart_error(error: MultipartError) -> ApiError {
+    match error {
+        MultipartError::Payload(PayloadError::Overflow) => PHOTO_TOO_LARGE,
+        MultipartError::ContentTypeMissing
+        | MultipartError::ContentTypeParse
+        | MultipartError::ContentTypeIncompatible => {
+            ApiError::UnsupportedMediaType("Content-Type must be multipart/form-data")
+        }
+        error if error.status_code().is_server_error() => {
+            anyhow!("cannot write the upload to a temporary file: {error:?}").into()
+        }
+        error => ApiError::InvalidRequest(error.to_string()),
+    }
+}

@@ -1,0 +1,173 @@
+use actix_web::http::StatusCode;
+use actix_web::{HttpResponse, put, web};
+use serde::de::{Error, SeqAccess, Visitor};
+use serde::{Deserialize, Deserializer, Serialize};
+use serde_json::value::RawValue;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::merge::{BatchMerge, MAX_RECORDS_PER_ACCOUNT, MergeOutcome};
+use super::record::{Record, RecordKey, SyncRecord};
+use super::repository::{find_records, upsert_records};
+use crate::account::LockedAccount;
+use crate::auth::Session;
+use crate::error::{ApiError, ErrorCode, ErrorResponse};
+use crate::media::schedule_media_deletion;
+use crate::state::AppState;
+
+const MAX_RECORDS_PER_PUSH: usize = 500;
+
+#[derive(Deserialize, ToSchema)]
+struct PushRequest {
+    // Each record stays unparsed here, so that an invalid one cannot fail the whole body.
+    #[serde(deserialize_with = "deserialize_batch")]
+    #[schema(value_type = Vec<SyncRecord>, max_items = 500)]
+    records: Vec<Box<RawValue>>,
+}
+
+#[derive(Default, Serialize, ToSchema)]
+struct PushResponse {
+    accepted: Vec<RecordKey>,
+    /// The server's copy of each record that lost.
+    conflicts: Vec<SyncRecord>,
+    rejected: Vec<RejectedRecord>,
+}
+
+#[derive(Serialize, ToSchema)]
+struct RejectedRecord {
+    #[serde(flatten)]
+    label: RecordLabel,
+    /// `invalid_record` or `quota_exceeded`.
+    code: ErrorCode,
+    message: String,
+}
+
+/// The `type` and `id` as pushed. Both are null if either is not a string.
+#[derive(Default, Serialize, Deserialize, ToSchema)]
+struct RecordLabel {
+    #[serde(rename = "type")]
+    #[schema(required)]
+    record_type: Option<String>,
+    #[schema(required)]
+    id: Option<String>,
+}
+
+impl RejectedRecord {
+    fn new(json: &RawValue, code: ErrorCode, message: &str) -> Self {
+        Self {
+            label: serde_json::from_str(json.get()).unwrap_or_default(),
+            code,
+            message: format!("{message:.300}"),
+        }
+    }
+}
+
+/// Stores each record that is newer than the server's copy.
+///
+/// Conflicts and rejected records never block the rest of the batch. Safe to retry: identical
+/// content is accepted and changes nothing.
+#[utoipa::path(tag = "sync", responses(
+    (status = 200, description = "No conflicts", body = PushResponse),
+    (status = 409, description = "Some conflicts; `accepted` is still committed", body = PushResponse),
+    (status = 400, description = "`invalid_request`", body = ErrorResponse),
+    (status = 413, description = "`payload_too_large`", body = ErrorResponse),
+))]
+#[put("/sync/records")]
+pub async fn push_records(
+    state: web::Data<AppState>,
+    session: Session,
+    body: web::Json<PushRequest>,
+) -> Result<HttpResponse, ApiError> {
+    let mut response = PushResponse::default();
+    let mut valid_records = Vec::with_capacity(body.records.len());
+    for json in &body.records {
+        match Record::parse(json, session.user_id) {
+            Ok(record) => valid_records.push((json.as_ref(), record)),
+            Err(message) => {
+                let rejected = RejectedRecord::new(json, ErrorCode::InvalidRecord, &message);
+                response.rejected.push(rejected);
+            }
+        }
+    }
+    store_records(&state, session.user_id, valid_records, &mut response).await?;
+
+    let status = if response.conflicts.is_empty() {
+        StatusCode::OK
+    } else {
+        StatusCode::CONFLICT
+    };
+    Ok(HttpResponse::build(status).json(response))
+}
+
+/// Merges and writes `records` in one transaction, with a fixed number of statements.
+async fn store_records(
+    state: &AppState,
+    user_id: Uuid,
+    records: Vec<(&RawValue, Record)>,
+    response: &mut PushResponse,
+) -> Result<(), ApiError> {
+    let keys: Vec<RecordKey> = records.iter().map(|(_, record)| record.get_key()).collect();
+    let mut account = LockedAccount::acquire(&state.pool, user_id)
+        .await?
+        .ok_or(ApiError::Unauthorized)?;
+    let mut batch = BatchMerge::new(find_records(&mut account, &keys).await?);
+    for (json, record) in records {
+        let key = record.get_key();
+        match batch.merge_record(&mut account, record) {
+            MergeOutcome::Accepted => response.accepted.push(key),
+            MergeOutcome::Conflict(current) => response.conflicts.push(current.try_into()?),
+            MergeOutcome::QuotaExceeded => {
+                let message = format!("an account holds at most {MAX_RECORDS_PER_ACCOUNT} records");
+                let rejected = RejectedRecord::new(json, ErrorCode::QuotaExceeded, &message);
+                response.rejected.push(rejected);
+            }
+        }
+    }
+
+    let changed_records = batch.list_changed_records();
+    if changed_records.is_empty() {
+        return Ok(());
+    }
+    let now = state.clock.now();
+    upsert_records(&mut account, &changed_records, now).await?;
+    let photo_keys = &batch.purged_photo_keys;
+    schedule_media_deletion(&mut *account.transaction, user_id, photo_keys, now).await?;
+    account.commit().await?;
+    if !photo_keys.is_empty() {
+        state.media_deletion_signal.notify_one();
+    }
+    Ok(())
+}
+
+/// Stops at the first record past the limit: a 2 MB array can have a million elements.
+fn deserialize_batch<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Vec<Box<RawValue>>, D::Error> {
+    struct BatchVisitor;
+
+    impl<'de> Visitor<'de> for BatchVisitor {
+        type Value = Vec<Box<RawValue>>;
+
+        fn expecting(&self, formatter: &mut std::fmt::Formatter) -> std::fmt::Result {
+            write!(
+                formatter,
+                "an array of at most {MAX_RECORDS_PER_PUSH} records"
+            )
+        }
+
+        fn visit_seq<A: SeqAccess<'de>>(self, mut sequence: A) -> Result<Self::Value, A::Error> {
+            let mut records = Vec::new();
+            while let Some(record) = sequence.next_element()? {
+                if records.len() == MAX_RECORDS_PER_PUSH {
+                    let message =
+                        format!("records must have at most {MAX_RECORDS_PER_PUSH} elements");
+                    return Err(A::Error::custom(message));
+                }
+                records.push(record);
+            }
+            Ok(records)
+        }
+    }
+
+    deserializer.deserialize_seq(BatchVisitor)
+}
