@@ -1,13 +1,17 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import DateTimePicker from "@react-native-community/datetimepicker";
 import { randomUUID } from "expo-crypto";
+import { ImageManipulator } from "expo-image-manipulator";
 import { openSettings } from "expo-linking";
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { appState } from "./appState";
 import { appSwitcher } from "./appSwitcher";
 import { createServerBilling } from "./billing";
 import { biometrics } from "./biometrics";
+import { location } from "./location";
 import { network } from "./network";
 import { notifications } from "./notifications";
+import { photoPicker } from "./photoPicker";
 import { photoStorage } from "./photoStorage";
 import { createSignInFlow } from "./signInFlow";
 import { tokenStorage } from "./tokenStorage";
@@ -21,10 +25,14 @@ export function createDeviceServices({ apiBaseUrl }) {
     clock: { now: () => Date.now() },
     createBilling: createServerBilling,
     createId: randomUUID,
+    DateTimePicker,
+    imageManipulator: ImageManipulator,
     keyValueStorage: AsyncStorage,
+    location,
     network,
     notifications,
     openSystemSettings: openSettings,
+    photoPicker,
     photoStorage,
     signInFlow: createSignInFlow(apiBaseUrl),
     sqlite: { openDatabaseAsync, deleteDatabaseAsync },

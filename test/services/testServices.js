@@ -8,12 +8,16 @@ import {
   createMemoryTokenStorage
 } from "./memoryStorage";
 import { createTestBiometrics } from "./testBiometrics";
+import TestDateTimePicker from "./TestDateTimePicker";
+import { createTestLocation } from "./testLocation";
 import { createTestNotifications } from "./testNotifications";
+import { createTestImageManipulator, createTestPhotoPicker } from "./testPhotos";
 
 /** Returns the services of one phone, whose clock reads 10:00 on Sunday 14 March 2027. */
 export async function createTestServices() {
   const clock = createTestClock("2027-03-14T10:00:00");
   const billing = createFakeBilling(clock, { status: "active" });
+  const photoStorage = createMemoryPhotoStorage();
   return {
     apiConfig: {
       baseURL: "https://api.stamplet.test",
@@ -26,11 +30,15 @@ export async function createTestServices() {
     clock,
     createBilling: () => billing,
     createId: randomUUID,
+    DateTimePicker: TestDateTimePicker,
+    imageManipulator: createTestImageManipulator(photoStorage),
     keyValueStorage: createMemoryKeyValueStorage(),
+    location: createTestLocation(),
     network: createTestState({ isOnline: true, isMetered: false }),
     notifications: createTestNotifications(),
     openSystemSettings: jest.fn(),
-    photoStorage: createMemoryPhotoStorage(),
+    photoPicker: createTestPhotoPicker(photoStorage),
+    photoStorage,
     signInFlow: { authorize: jest.fn() },
     sqlite: await createMemorySqlite(),
     tokenStorage: createMemoryTokenStorage()

@@ -1,0 +1,124 @@
+import { router } from "expo-router";
+import StampIcon from "lucide-react-native/icons/stamp";
+import { useEffect, useRef } from "react";
+import { useAppLock } from "../contexts/AppLockContext";
+import { useDatabase } from "../contexts/DatabaseContext";
+import { useDialogs } from "../contexts/DialogContext";
+import { useServices } from "../contexts/ServicesContext";
+import { useSession } from "../contexts/SessionContext";
+import { useToast } from "../contexts/ToastContext";
+import { countStampsByDay } from "../db/dayQueries";
+import { formatDayDate, toDayDate } from "../utils/dates";
+import { registerDraft } from "../utils/stampDrafts";
+import { formatCount } from "../utils/text";
+import { useActionMenu } from "./useActionMenu";
+import { usePermissionExplanation } from "./usePermissionExplanation";
+import { useWriteGuard } from "./useWriteGuard";
+
+// Android can end the process while the camera is open, so the intended day is stored.
+const PENDING_DAY_KEY = "pendingPhotoDayDate";
+
+const PICKER_ERROR_MESSAGES = {
+  camera: "We couldn’t get a photo from the camera. Try again, or pick one from your library.",
+  library: "We couldn’t get that photo. If it’s stored in the cloud, check your connection."
+};
+
+function openEditor(photo, dayDate) {
+  router.push({ pathname: "/punch-out", params: { draftId: registerDraft({ photo, dayDate }) } });
+}
+
+/** Returns `confirmAdditionalStamp(dayDate)`, which asks first if that day already has a stamp. */
+export function useAdditionalStampConfirmation() {
+  const database = useDatabase();
+  const { clock } = useServices();
+  const { requestConfirmation } = useDialogs();
+
+  return async function confirmAdditionalStamp(dayDate) {
+    const stampCount = await countStampsByDay(database, dayDate);
+    if (stampCount === 0) {
+      return true;
+    }
+    const dayName = dayDate === toDayDate(clock.now()) ? "Today" : formatDayDate(dayDate, "d MMMM");
+    const countText = stampCount === 1 ? "a stamp" : formatCount(stampCount, "stamp");
+    return requestConfirmation({
+      icon: StampIcon,
+      title: "Add another stamp?",
+      message: `${dayName} already has ${countText}. Some days deserve more.`,
+      confirmLabel: "Add another"
+    });
+  };
+}
+
+/**
+ * Returns `makeStamp({ dayDate, source })`, which picks a photo and opens the editor. `source` is
+ * "camera" or "library"; without it, a menu offers both.
+ */
+export function useStampCreation() {
+  const { photoPicker } = useServices();
+  const { accountStorage } = useSession();
+  const { runWithoutLocking } = useAppLock();
+  const guardWrite = useWriteGuard();
+  const showToast = useToast();
+  const showActionMenu = useActionMenu();
+  const explainDeniedPermission = usePermissionExplanation();
+  const confirmAdditionalStamp = useAdditionalStampConfirmation();
+  const isPickingRef = useRef(false);
+
+  async function pickPhoto(dayDate, source) {
+    if (source === "camera" && !(await runWithoutLocking(photoPicker.requestCameraPermission))) {
+      await explainDeniedPermission("camera");
+      return;
+    }
+    await accountStorage.setValue(PENDING_DAY_KEY, dayDate);
+    const photo = await runWithoutLocking(() => photoPicker.pickPhoto(source));
+    if (photo) {
+      openEditor(photo, dayDate);
+    }
+  }
+
+  async function openPicker(dayDate, source) {
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
+    await pickPhoto(dayDate, source).catch(() => showToast(PICKER_ERROR_MESSAGES[source]));
+    isPickingRef.current = false;
+  }
+
+  return function makeStamp({ dayDate, source }) {
+    return guardWrite(async () => {
+      if (!(await confirmAdditionalStamp(dayDate))) {
+        return;
+      }
+      if (source) {
+        await openPicker(dayDate, source);
+        return;
+      }
+      showActionMenu({
+        title: `Add a stamp for ${formatDayDate(dayDate, "d MMMM")}`,
+        actions: [
+          { label: "Camera", onPress: () => openPicker(dayDate, "camera") },
+          { label: "Library", onPress: () => openPicker(dayDate, "library") }
+        ]
+      });
+    });
+  };
+}
+
+/** Opens the editor for a photo that was picked while Android had ended the process. */
+export function usePendingPhotoRecovery() {
+  const { photoPicker } = useServices();
+  const { accountStorage } = useSession();
+  const showToast = useToast();
+
+  useEffect(() => {
+    async function recoverPhoto() {
+      const photo = await photoPicker.getPendingPhoto();
+      const dayDate = photo && (await accountStorage.getValue(PENDING_DAY_KEY));
+      if (dayDate) {
+        openEditor(photo, dayDate);
+      }
+    }
+    recoverPhoto().catch(() => showToast(PICKER_ERROR_MESSAGES.camera));
+  }, [accountStorage, photoPicker, showToast]);
+}

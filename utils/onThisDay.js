@@ -1,0 +1,36 @@
+import { isLeapYear } from "date-fns/isLeapYear";
+import { subMonths } from "date-fns/subMonths";
+import { parseDayDate, toDayDate } from "./dates";
+import { formatCount } from "./text";
+
+const getYear = (dayDate) => Number(dayDate.slice(0, 4));
+
+/**
+ * Returns the date of `today` in each earlier year, back to `firstDayDate`. In a common year,
+ * 28 February also stands for 29 February.
+ */
+export function listAnniversaryDays(today, firstDayDate) {
+  const monthDay = today.slice(5);
+  const includesLeapDay = monthDay === "02-28" && !isLeapYear(parseDayDate(today));
+  const monthDays = includesLeapDay ? ["02-29", monthDay] : [monthDay];
+  const dayDates = [];
+  for (let year = getYear(today) - 1; year >= getYear(firstDayDate); year -= 1) {
+    dayDates.push(...monthDays.map((value) => `${year}-${value}`));
+  }
+  return dayDates.filter((dayDate) => dayDate >= firstDayDate);
+}
+
+/** Returns the same day of the previous month, or no day if that month is too short. */
+export function listMonthAgoDays(today) {
+  const dayDate = toDayDate(subMonths(parseDayDate(today), 1));
+  return dayDate.slice(8) === today.slice(8) ? [dayDate] : [];
+}
+
+/** Returns "A month ago", "A year ago" or "3 years ago" for a day from the two lists above. */
+export function formatTimeAgo(dayDate, today) {
+  if (dayDate.slice(5, 7) !== today.slice(5, 7)) {
+    return "A month ago";
+  }
+  const yearCount = getYear(today) - getYear(dayDate);
+  return yearCount === 1 ? "A year ago" : `${formatCount(yearCount, "year")} ago`;
+}
