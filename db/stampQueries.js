@@ -87,3 +87,10 @@ export function listRecentlyDeletedStamps(reader) {
      ORDER BY stamps.deleted_at DESC, stamps.id`
   );
 }
+
+export async function countStamps(reader) {
+  const { stampCount } = await reader.getRow(
+    "SELECT COUNT(*) AS stampCount FROM stamps WHERE deleted_at IS NULL"
+  );
+  return stampCount;
+}

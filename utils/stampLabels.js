@@ -1,4 +1,5 @@
 import { formatDayDate } from "./dates";
+import { formatCount } from "./text";
 
 /** Returns the stamp's number on its month sheet, such as "No. 7 / Mar". */
 export function formatStampNumber({ seq, dayDate }) {
@@ -8,4 +9,13 @@ export function formatStampNumber({ seq, dayDate }) {
 /** Returns the accessibility label of a stamp, such as "Rainy walk, 14 March 2027, Lisbon". */
 export function describeStamp({ caption, dayDate, postmarkCity }) {
   return [caption || "Stamp", formatDayDate(dayDate), postmarkCity].filter(Boolean).join(", ");
+}
+
+/** Returns the accessibility label of a calendar day, such as "Friday 12 March 2027, 2 stamps". */
+export function describeDay({ dayDate, today, stampCount }) {
+  const date = `${dayDate === today ? "Today, " : ""}${formatDayDate(dayDate, "EEEE d MMMM yyyy")}`;
+  if (stampCount > 0) {
+    return `${date}, ${formatCount(stampCount, "stamp")}`;
+  }
+  return dayDate > today ? `${date}, still to come` : `${date}, no stamp. Add a stamp for this day`;
 }

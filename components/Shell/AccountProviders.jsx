@@ -4,6 +4,7 @@ import { DialogProvider } from "../../contexts/DialogContext";
 import { EntitlementProvider } from "../../contexts/EntitlementContext";
 import { ReminderProvider } from "../../contexts/ReminderContext";
 import AppLockGate from "../Lock/AppLockGate";
+import StampViewerHost from "../Viewer/StampViewerHost";
 
 /** Mounts everything that belongs to one account; signing out unmounts it. */
 export default function AccountProviders({ userId, children }) {
@@ -13,7 +14,9 @@ export default function AccountProviders({ userId, children }) {
         <DatabaseProvider userId={userId}>
           <ReminderProvider>
             <EntitlementProvider>
-              <DialogProvider>{children}</DialogProvider>
+              <DialogProvider>
+                <StampViewerHost>{children}</StampViewerHost>
+              </DialogProvider>
             </EntitlementProvider>
           </ReminderProvider>
         </DatabaseProvider>

@@ -1,0 +1,94 @@
+import XIcon from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GUTTERS } from "../../constants/theme";
+import { useFlipMotion } from "../../hooks/useFlipMotion";
+import { useHardwareBack } from "../../hooks/useHardwareBack";
+import { useTheme } from "../../hooks/useTheme";
+import IconAction from "../common/IconAction";
+import SwipeArea from "../common/SwipeArea";
+import FlipCard from "./FlipCard";
+import ViewerActions from "./ViewerActions";
+import ViewerPager from "./ViewerPager";
+
+const MAX_CARD_SIZE = 440;
+// The height of the row above the card and the toolbar below it, with their gaps.
+const CONTROLS_HEIGHT = 190;
+
+export default function ViewerOverlay({ stamps, sourceFrame, onClosed }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [selection, setSelection] = useState({ stampId: stamps[0].id, index: 0 });
+  const [cardFrame, setCardFrame] = useState(null);
+  // When the displayed stamp is deleted, the one that now has its index replaces it.
+  const stamp =
+    stamps.find(({ id }) => id === selection.stampId) ??
+    stamps[Math.min(selection.index, stamps.length - 1)];
+  const index = stamps.indexOf(stamp);
+  const motion = useFlipMotion({ sourceFrame, cardFrame, onClosed });
+  const size = Math.min(
+    width - 2 * GUTTERS.card - 4,
+    height - insets.top - insets.bottom - CONTROLS_HEIGHT,
+    MAX_CARD_SIZE
+  );
+  useHardwareBack(true, motion.closeCard);
+
+  function moveSelection(offset) {
+    const nextStamp = stamps[index + offset];
+    if (nextStamp) {
+      setSelection({ stampId: nextStamp.id, index: index + offset });
+    }
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label="Stamp"
+      onAccessibilityEscape={motion.closeCard}
+      style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <Animated.View style={[styles.scrim, { backgroundColor: colors.scrim }, motion.fadeStyle]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={motion.closeCard}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <Animated.View
+        pointerEvents="box-none"
+        style={[styles.topRow, { width: size }, motion.fadeStyle]}
+      >
+        {stamps.length > 1 && (
+          <ViewerPager index={index} stampCount={stamps.length} onMove={moveSelection} />
+        )}
+        <View style={[styles.closeButton, { backgroundColor: colors.surface }]}>
+          <IconAction icon={XIcon} label="Close" onPress={motion.closeCard} />
+        </View>
+      </Animated.View>
+      <SwipeArea
+        onSwipe={moveSelection}
+        onLayout={({ nativeEvent }) => setCardFrame(nativeEvent.layout)}
+        style={styles.card}
+      >
+        <FlipCard stamp={stamp} size={size} motion={motion} />
+      </SwipeArea>
+      <Animated.View style={[styles.actions, { width: size }, motion.fadeStyle]}>
+        <ViewerActions stamp={stamp} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+  scrim: { position: "absolute", inset: 0 },
+  topRow: { flexDirection: "row", marginBottom: 18 },
+  closeButton: { marginLeft: "auto", borderRadius: 22 },
+  card: { zIndex: 1 },
+  actions: { marginTop: 28 }
+});

@@ -1,0 +1,12 @@
+import { createContext, useContext } from "react";
+
+/** Provided by StampViewerHost. */
+export const StampViewerContext = createContext(null);
+
+/**
+ * Returns `openStamps(stampIds, sourceViewRef)`, which shows the stamps in the flip viewer. The
+ * first one grows out of the view that `sourceViewRef` refers to.
+ */
+export function useStampViewer() {
+  return useContext(StampViewerContext);
+}
