@@ -31,7 +31,17 @@ async function openConnection(sqlite, databaseName) {
 export async function openDatabase({ sqlite, clock, createId }, userId) {
   const connection = await openConnection(sqlite, buildDatabaseName(userId));
   const listeners = new Set();
+  const deferredChanges = [];
+  let pauseCount = 0;
   let queueTail = Promise.resolve();
+
+  function notifyListeners(change) {
+    if (pauseCount > 0) {
+      deferredChanges.push(change);
+    } else {
+      [...listeners].forEach((listener) => listener(change));
+    }
+  }
 
   // Transactions share one connection, so they must not overlap.
   function enqueueTask(task) {
@@ -65,7 +75,7 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
     } finally {
       // Notify after a rollback too: a concurrent query may have read the discarded rows.
       if (tableNames.size > 0) {
-        [...listeners].forEach((listener) => listener({ tableNames, origin }));
+        notifyListeners({ tableNames, origin });
       }
     }
     return result;
@@ -84,6 +94,15 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+
+    /** Defers notifications, and so every live query, until the returned function is called. */
+    pauseNotifications() {
+      pauseCount += 1;
+      return () => {
+        pauseCount -= 1;
+        deferredChanges.splice(0).forEach(notifyListeners);
+      };
     },
 
     close: () => enqueueTask(() => connection.closeAsync())
