@@ -1,21 +1,18 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { eraseDiary, markDiaryForErasure, registerDiary, resumeErasures } from "../db/localDiaries";
 import { createAccountStorage } from "../utils/accountStorage";
-import { fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
+import { deleteAccount, fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
 import { createApiClient } from "./client";
 
 const CACHED_USER_KEY = "session.user";
 
 /**
  * Holds the signed-in account. The state is { status, user, apiClient, accountStorage }, where
- * `status` is "loading", "signedIn", "signedOut", or "refused" after the server rejected the token.
+ * `status` is "loading", "signedIn", "signedOut", "refused" (the server rejected the token) or
+ * "deleted" (the account was just deleted).
  */
-export function createSessionStore({
-  apiConfig,
-  clock,
-  keyValueStorage,
-  signInFlow,
-  tokenStorage
-}) {
+export function createSessionStore(services) {
+  const { apiConfig, clock, keyValueStorage, signInFlow, tokenStorage } = services;
   const listeners = new Set();
   let state = { status: "loading", user: null };
   let session = null;
@@ -30,11 +27,15 @@ export function createSessionStore({
     const { apiClient, accountStorage, pendingChanges } = session;
     const currentUser = { ...user, ...pendingChanges };
     setState({ status: "signedIn", user: currentUser, apiClient, accountStorage });
-    await accountStorage.setValue("pendingAccountChanges", pendingChanges);
-    await keyValueStorage.setItem(CACHED_USER_KEY, JSON.stringify(currentUser));
+    // Both writes start at once, so that neither can follow the removals of a later sign-out.
+    await Promise.all([
+      accountStorage.setValue("pendingAccountChanges", pendingChanges),
+      keyValueStorage.setItem(CACHED_USER_KEY, JSON.stringify(currentUser))
+    ]);
   }
 
   async function startSession(token, user) {
+    await registerDiary(keyValueStorage, user);
     const accountStorage = createAccountStorage(keyValueStorage, user.id);
     const newSession = {
       token,
@@ -66,7 +67,9 @@ export function createSessionStore({
     if (session === activeSession) {
       session.token = token;
       await tokenStorage.setToken(token);
-      await activeSession.accountStorage.setValue("tokenRefreshedAt", clock.now());
+    }
+    if (session === activeSession) {
+      await session.accountStorage.setValue("tokenRefreshedAt", clock.now());
     }
   }
 
@@ -80,10 +83,12 @@ export function createSessionStore({
 
     /** Starts the cached session without using the network. */
     async restoreSession() {
+      const erasedUserIds = await resumeErasures(services);
       const token = await tokenStorage.getToken();
       const user = JSON.parse(await keyValueStorage.getItem(CACHED_USER_KEY));
       // The iOS keychain survives an uninstall, so a token can exist without its user.
-      await (token && user ? startSession(token, user) : endSession("signedOut"));
+      const isRestorable = token && user && !erasedUserIds.includes(user.id);
+      await (isRestorable ? startSession(token, user) : endSession("signedOut"));
     },
 
     /** Opens the sign-in page. Does nothing if the user closes it. */
@@ -102,6 +107,19 @@ export function createSessionStore({
       if (apiClient) {
         revokeSession(apiClient).catch(() => {});
       }
+    },
+
+    /**
+     * Deletes the account on the server, then everything that this device holds of it. If the
+     * request fails, it rejects and erases nothing. `database` is the account's open diary.
+     */
+    async deleteAccount(database) {
+      const { user, apiClient } = state;
+      await deleteAccount(apiClient);
+      await markDiaryForErasure(keyValueStorage, user.id);
+      await endSession("deleted");
+      await database.close();
+      await eraseDiary(services, user.id);
     },
 
     /** Applies `changes` at once; `syncAccount` sends them to the server. */

@@ -1,64 +1,33 @@
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from "react";
-import { isEntitlementValid, NO_ENTITLEMENT } from "../utils/entitlement";
+import { createContext, useContext, useEffect, useMemo, useSyncExternalStore } from "react";
+import { createEntitlementStore } from "../api/entitlementStore";
 import { useServices } from "./ServicesContext";
 import { useSession } from "./SessionContext";
 
 const EntitlementContext = createContext(null);
 
+/** Renders `children` once the cached entitlement is read; it never waits for the network. */
 export function EntitlementProvider({ children }) {
   const { appState, clock, createBilling, network } = useServices();
   const { apiClient, accountStorage } = useSession();
-  const billing = useMemo(() => createBilling(apiClient), [createBilling, apiClient]);
-  const [state, setState] = useState(null);
-
-  const applyEntitlement = useCallback(
-    (entitlement) =>
-      setState({ entitlement, isEntitled: isEntitlementValid(entitlement, clock.now()) }),
-    [clock]
+  const store = useMemo(
+    () => createEntitlementStore({ accountStorage, billing: createBilling(apiClient), clock }),
+    [accountStorage, apiClient, clock, createBilling]
   );
-
-  const storeEntitlement = useCallback(
-    async (entitlement) => {
-      await accountStorage.setValue("entitlement", entitlement);
-      applyEntitlement(entitlement);
-      return entitlement;
-    },
-    [accountStorage, applyEntitlement]
-  );
+  const state = useSyncExternalStore(store.subscribe, store.getState);
 
   useEffect(() => {
-    async function refreshEntitlement() {
-      applyEntitlement((await accountStorage.getValue("entitlement")) ?? NO_ENTITLEMENT);
-      // The cached entitlement stands when Billing is unreachable.
-      await billing.getEntitlement().then(storeEntitlement, () => {});
-    }
+    store.refreshEntitlement();
+    const unsubscribeFunctions = [
+      appState.subscribe((status) => status === "active" && store.refreshEntitlement()),
+      network.subscribe(({ isOnline }) => isOnline && store.refreshEntitlement())
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }, [appState, network, store]);
 
-    refreshEntitlement();
-    const unsubscribeAppState = appState.subscribe((status) => {
-      if (status === "active") {
-        refreshEntitlement();
-      }
-    });
-    const unsubscribeNetwork = network.subscribe(({ isOnline }) => {
-      if (isOnline) {
-        refreshEntitlement();
-      }
-    });
-    return () => {
-      unsubscribeAppState();
-      unsubscribeNetwork();
-    };
-  }, [accountStorage, appState, applyEntitlement, billing, network, storeEntitlement]);
-
-  const value = useMemo(
-    () => ({
-      ...state,
-      getProducts: () => billing.getProducts(),
-      purchaseProduct: (productId) => billing.purchase(productId).then(storeEntitlement),
-      restorePurchases: () => billing.restore().then(storeEntitlement)
-    }),
-    [state, billing, storeEntitlement]
-  );
+  const value = useMemo(() => {
+    const { getProducts, purchaseProduct, restorePurchases } = store;
+    return { ...state, getProducts, purchaseProduct, restorePurchases };
+  }, [state, store]);
 
   return state && <EntitlementContext value={value}>{children}</EntitlementContext>;
 }

@@ -21,8 +21,8 @@ export function SessionProvider({ children }) {
 
 /** Returns the session's state and actions; see `createSessionStore`. */
 export function useSession() {
-  const { getState, subscribe, signIn, signOut, updateUser, syncAccount } =
+  const { getState, subscribe, signIn, signOut, deleteAccount, updateUser, syncAccount } =
     useContext(SessionContext);
   const state = useSyncExternalStore(subscribe, getState);
-  return { ...state, signIn, signOut, updateUser, syncAccount };
+  return { ...state, signIn, signOut, deleteAccount, updateUser, syncAccount };
 }

@@ -34,6 +34,7 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
   const deferredChanges = [];
   let pauseCount = 0;
   let queueTail = Promise.resolve();
+  let closing = null;
 
   function notifyListeners(change) {
     if (pauseCount > 0) {
@@ -105,6 +106,7 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
       };
     },
 
-    close: () => enqueueTask(() => connection.closeAsync())
+    /** Closes the connection after the queued writes. Calling it again is harmless. */
+    close: () => (closing ??= enqueueTask(() => connection.closeAsync()))
   };
 }

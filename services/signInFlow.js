@@ -1,6 +1,13 @@
 import { AuthRequest, exchangeCodeAsync, makeRedirectUri } from "expo-auth-session";
+import { SIGN_IN_ROUTE } from "../constants/routes";
 
 const CLIENT_ID = "stamplet";
+const BROWSER_OPTIONS = {
+  // iOS: shares no cookies with Safari, so the system asks for no consent.
+  preferEphemeralSession: true,
+  // Android: without this, the page closes when the user switches apps to read the emailed code.
+  showInRecents: true
+};
 
 export function createSignInFlow(apiBaseUrl) {
   const discovery = {
@@ -11,9 +18,9 @@ export function createSignInFlow(apiBaseUrl) {
   return {
     /** Resolves to { token, user }, or to null if the user closes the sign-in page. */
     async authorize() {
-      const redirectUri = makeRedirectUri({ path: "sign-in" });
+      const redirectUri = makeRedirectUri({ path: SIGN_IN_ROUTE });
       const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri });
-      const result = await request.promptAsync(discovery, { preferEphemeralSession: true });
+      const result = await request.promptAsync(discovery, BROWSER_OPTIONS);
       if (result.type === "error") {
         throw result.error;
       }

@@ -1,0 +1,61 @@
+import { isEntitlementValid, NO_ENTITLEMENT } from "../utils/entitlement";
+
+const CACHE_KEY = "entitlement";
+
+/**
+ * Holds one account's entitlement. The state is null until the cache is read, and then
+ * { entitlement, isEntitled }.
+ */
+export function createEntitlementStore({ accountStorage, billing, clock }) {
+  const listeners = new Set();
+  let state = null;
+  let purchaseCount = 0;
+
+  function publishEntitlement(entitlement) {
+    state = { entitlement, isEntitled: isEntitlementValid(entitlement, clock.now()) };
+    listeners.forEach((listener) => listener());
+  }
+
+  async function storeEntitlement(entitlement) {
+    publishEntitlement(entitlement);
+    // No listener means that the account is signed out, and its settings may have been erased.
+    if (listeners.size > 0) {
+      await accountStorage.setValue(CACHE_KEY, entitlement);
+    }
+    return state;
+  }
+
+  return {
+    getState: () => state,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Checks the cached entitlement against the clock, then replaces it if Billing answers. */
+    async refreshEntitlement() {
+      const initialPurchaseCount = purchaseCount;
+      publishEntitlement(
+        state?.entitlement ?? (await accountStorage.getValue(CACHE_KEY)) ?? NO_ENTITLEMENT
+      );
+      const entitlement = await billing.getEntitlement().catch(() => null);
+      // A response that was requested before a purchase completed is out of date.
+      if (entitlement && purchaseCount === initialPurchaseCount) {
+        await storeEntitlement(entitlement);
+      }
+    },
+
+    getProducts: () => billing.getProducts(),
+
+    /** Resolves to the new state. A failure rejects and changes nothing. */
+    async purchaseProduct(productId) {
+      const entitlement = await billing.purchase(productId);
+      purchaseCount += 1;
+      return storeEntitlement(entitlement);
+    },
+
+    /** Resolves to the new state. A failure rejects and changes nothing. */
+    restorePurchases: async () => storeEntitlement(await billing.restore())
+  };
+}

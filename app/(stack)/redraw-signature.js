@@ -1,0 +1,29 @@
+import { Stack } from "expo-router";
+import AppText from "../../components/common/AppText";
+import Screen from "../../components/common/Screen";
+import BarHeader from "../../components/Header/BarHeader";
+import SignatureForm from "../../components/Signature/SignatureForm";
+import { useToast } from "../../contexts/ToastContext";
+import { navigateBack } from "../../utils/navigation";
+
+export default function RedrawSignatureScreen() {
+  const showToast = useToast();
+
+  function finishRedrawing() {
+    showToast("Your new mark is saved.");
+    navigateBack();
+  }
+
+  return (
+    <Screen header={<BarHeader title="Redraw my mark" />}>
+      {/* On iOS, a stroke from left to right would otherwise navigate back. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <SignatureForm onSaved={finishRedrawing}>
+        <AppText color="textMuted">
+          Your new mark replaces the old one on every scrapbook page. Nothing changes until you
+          save.
+        </AppText>
+      </SignatureForm>
+    </Screen>
+  );
+}

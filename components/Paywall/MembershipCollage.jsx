@@ -1,0 +1,38 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import dogsPhoto from "../../assets/photos/dogs.jpg";
+import figPhoto from "../../assets/photos/fig.jpg";
+import mountainsPhoto from "../../assets/photos/mountains.jpg";
+import { GUTTERS, RADII } from "../../constants/theme";
+import { useContentWidth } from "../../hooks/useContentWidth";
+import { useTheme } from "../../hooks/useTheme";
+import StampCollage from "../Stamp/StampCollage";
+
+const LAYOUT = {
+  width: 350,
+  height: 186,
+  stamps: [
+    { photo: mountainsPhoto, x: 86, y: 102, size: 108, rotationDeg: -10 },
+    { photo: figPhoto, x: 264, y: 102, size: 108, rotationDeg: 10 },
+    { photo: dogsPhoto, x: 175, y: 92, size: 140, rotationDeg: 0 }
+  ]
+};
+const MAX_CARD_TO_WINDOW_HEIGHT_RATIO = 0.22;
+
+export default function MembershipCollage() {
+  const { colors } = useTheme();
+  const contentWidth = useContentWidth();
+  const { height } = useWindowDimensions();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.sheet }]}>
+      <StampCollage
+        layout={LAYOUT}
+        maxWidth={contentWidth - 2 * GUTTERS.card}
+        maxHeight={height * MAX_CARD_TO_WINDOW_HEIGHT_RATIO}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: "center", marginHorizontal: GUTTERS.card, borderRadius: RADII.card }
+});
