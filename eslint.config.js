@@ -64,6 +64,11 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node }
   },
   {
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    files: ["e2e/fixtures/*.js"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] }
+  },
+  {
     files: TEST_FILES,
     extends: [jestPlugin.configs["flat/recommended"]],
     languageOptions: { globals: { ...globals.node, setTimeZone: "readonly" } }

@@ -1,0 +1,22 @@
+import { appSwitcher, biometrics } from "./appLock";
+import BrowserDateTimePicker from "./BrowserDateTimePicker";
+import { network } from "./network";
+import { notifications } from "./notifications";
+import { openSystemSettings } from "./openSystemSettings";
+import { photoStorage, startFileWorker } from "./photoStorage";
+import { tokenStorage } from "./tokenStorage";
+
+/** Returns stand-ins for the device services that have no web implementation. */
+export async function createBrowserServices() {
+  await startFileWorker();
+  return {
+    appSwitcher,
+    biometrics,
+    DateTimePicker: BrowserDateTimePicker,
+    network,
+    notifications,
+    openSystemSettings,
+    photoStorage,
+    tokenStorage
+  };
+}

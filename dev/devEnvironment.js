@@ -1,0 +1,61 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { createSessionStore } from "../api/sessionStore";
+import { createDeviceServices } from "../services/deviceServices";
+import { createBrowserServices } from "./browser/browserServices";
+import { createFakeBilling } from "./fakeBilling";
+import { loadSeedDiary } from "./seed/loadSeedDiary";
+
+const SETTINGS_KEY = "dev.settings";
+const DEFAULT_SETTINGS = { billing: {}, clockOffsetMs: 0, usesServerBilling: false };
+
+async function applyInitialState(services, { credentials, seed }) {
+  if (credentials) {
+    const signInFlow = { authorize: async () => credentials };
+    await createSessionStore({ ...services, signInFlow }).signIn();
+  }
+  if (seed) {
+    await loadSeedDiary(services, credentials.user.id, seed);
+  }
+}
+
+/**
+ * Returns { services, fakeBilling, getSettings, updateSettings }. Settings persist across launches.
+ * `initialState` is { settings, credentials, seed } and applies to the first launch only.
+ */
+export async function createDevEnvironment({
+  apiBaseUrl = Constants.expoConfig.extra.apiBaseUrl,
+  initialState = {}
+}) {
+  const deviceServices = createDeviceServices({ apiBaseUrl });
+  const { keyValueStorage } = deviceServices;
+  const storedSettings = JSON.parse(await keyValueStorage.getItem(SETTINGS_KEY));
+  let settings = { ...DEFAULT_SETTINGS, ...(storedSettings ?? initialState.settings) };
+
+  function updateSettings(changes) {
+    settings = { ...settings, ...changes };
+    return keyValueStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  }
+
+  const clock = { now: () => Date.now() + settings.clockOffsetMs };
+  const fakeBilling = createFakeBilling(clock, settings.billing, (billing) =>
+    updateSettings({ billing })
+  );
+  const services = {
+    ...deviceServices,
+    ...(Platform.OS === "web" && (await createBrowserServices())),
+    clock,
+    createBilling: (apiClient) =>
+      settings.usesServerBilling ? deviceServices.createBilling(apiClient) : fakeBilling
+  };
+
+  if (!storedSettings) {
+    await applyInitialState(services, initialState);
+    await updateSettings({});
+  }
+
+  const environment = { services, fakeBilling, getSettings: () => settings, updateSettings };
+  // Lets end-to-end tests and the debugger's console change settings while the app runs.
+  globalThis.devEnvironment = environment;
+  return environment;
+}

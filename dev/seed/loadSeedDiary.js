@@ -1,0 +1,49 @@
+import { openDatabase } from "../../db/database";
+import { upsertRecords } from "../../db/recordRows";
+import { RECORD_TYPES } from "../../db/recordTypes";
+import { buildPhotoPaths } from "../../utils/photoPaths";
+import { storeSeedPhoto } from "./seedPhotos";
+import { generateSeedRecords, selectSeedPhoto } from "./seedRecords";
+
+/** Stamps that show the same crop share its files, so that a large diary loads in seconds. */
+function groupStampsByPhoto(userId, stamps) {
+  const groups = new Map();
+  stamps.forEach(({ id }, index) => {
+    const photo = selectSeedPhoto(index);
+    const fileName = `seed-${photo.photoName}-${photo.cropIndex}`;
+    if (!groups.has(fileName)) {
+      groups.set(fileName, { photo, paths: buildPhotoPaths(userId, fileName), stampIds: [] });
+    }
+    groups.get(fileName).stampIds.push(id);
+  });
+  return [...groups.values()];
+}
+
+/**
+ * Adds a generated diary to the database of `userId`, which the app must not have open. `options`
+ * are those of `generateSeedRecords`. With the `syncState` "synced", nothing is left to upload.
+ */
+export async function loadSeedDiary(services, userId, { syncState = "pending", ...options }) {
+  const records = generateSeedRecords({ userId, now: services.clock.now(), ...options });
+  const listRecords = (type) => records.filter((record) => record.type === type);
+  const photoGroups = groupStampsByPhoto(userId, listRecords("stamp"));
+  await Promise.all(
+    photoGroups.map(({ photo, paths }) => storeSeedPhoto(services.photoStorage, photo, paths))
+  );
+
+  const database = await openDatabase(services, userId);
+  await database.write(async (transaction) => {
+    for (const type of Object.keys(RECORD_TYPES)) {
+      await upsertRecords(transaction, type, listRecords(type), syncState);
+    }
+    for (const { paths, stampIds } of photoGroups) {
+      await transaction.execute(
+        `UPDATE stamps SET photo_local_uri = ?, thumbnail_local_uri = ?,
+           photo_remote_key = CASE sync_state WHEN 'synced' THEN id END
+         WHERE id IN (SELECT value FROM json_each(?))`,
+        [paths.photoLocalUri, paths.thumbnailLocalUri, JSON.stringify(stampIds)]
+      );
+    }
+  });
+  await database.close();
+}
