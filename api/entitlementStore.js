@@ -25,6 +25,19 @@ export function createEntitlementStore({ accountStorage, billing, clock }) {
     return state;
   }
 
+  /** Checks the cached entitlement against the clock, then replaces it if Billing answers. */
+  async function refreshEntitlement() {
+    const initialPurchaseCount = purchaseCount;
+    publishEntitlement(
+      state?.entitlement ?? (await accountStorage.getValue(CACHE_KEY)) ?? NO_ENTITLEMENT
+    );
+    const entitlement = await billing.getEntitlement().catch(() => null);
+    // A response that was requested before a purchase completed is out of date.
+    if (entitlement && purchaseCount === initialPurchaseCount) {
+      await storeEntitlement(entitlement);
+    }
+  }
+
   return {
     getState: () => state,
 
@@ -33,26 +46,20 @@ export function createEntitlementStore({ accountStorage, billing, clock }) {
       return () => listeners.delete(listener);
     },
 
-    /** Checks the cached entitlement against the clock, then replaces it if Billing answers. */
-    async refreshEntitlement() {
-      const initialPurchaseCount = purchaseCount;
-      publishEntitlement(
-        state?.entitlement ?? (await accountStorage.getValue(CACHE_KEY)) ?? NO_ENTITLEMENT
-      );
-      const entitlement = await billing.getEntitlement().catch(() => null);
-      // A response that was requested before a purchase completed is out of date.
-      if (entitlement && purchaseCount === initialPurchaseCount) {
-        await storeEntitlement(entitlement);
-      }
-    },
-
+    refreshEntitlement,
     getProducts: () => billing.getProducts(),
 
     /** Resolves to the new state. A failure rejects and changes nothing. */
     async purchaseProduct(productId) {
-      const entitlement = await billing.purchase(productId);
-      purchaseCount += 1;
-      return storeEntitlement(entitlement);
+      try {
+        const entitlement = await billing.purchase(productId);
+        purchaseCount += 1;
+        return await storeEntitlement(entitlement);
+      } catch (error) {
+        // The purchase may have succeeded with only its response lost.
+        refreshEntitlement();
+        throw error;
+      }
     },
 
     /** Resolves to the new state. A failure rejects and changes nothing. */

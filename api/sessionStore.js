@@ -1,5 +1,11 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { eraseDiary, markDiaryForErasure, registerDiary, resumeErasures } from "../db/localDiaries";
+import {
+  eraseDiary,
+  listEarlierUserIds,
+  markDiaryForErasure,
+  registerDiary,
+  resumeErasures
+} from "../db/localDiaries";
 import { createAccountStorage } from "../utils/accountStorage";
 import { deleteAccount, fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
 import { createApiClient } from "./client";
@@ -9,7 +15,8 @@ const CACHED_USER_KEY = "session.user";
 /**
  * Holds the signed-in account. The state is { status, user, apiClient, accountStorage }, where
  * `status` is "loading", "signedIn", "signedOut", "refused" (the server rejected the token) or
- * "deleted" (the account was just deleted).
+ * "deleted" (the account was just deleted). `earlierUserId` is set while this device has a diary
+ * that the same address kept under another user id.
  */
 export function createSessionStore(services) {
   const { apiConfig, clock, keyValueStorage, signInFlow, tokenStorage } = services;
@@ -24,9 +31,14 @@ export function createSessionStore(services) {
 
   /** Publishes `user`, overlaid with the changes that the server has not received yet. */
   async function publishUser(user) {
-    const { apiClient, accountStorage, pendingChanges } = session;
+    const {
+      apiClient,
+      accountStorage,
+      pendingChanges,
+      earlierUserIds: [earlierUserId]
+    } = session;
     const currentUser = { ...user, ...pendingChanges };
-    setState({ status: "signedIn", user: currentUser, apiClient, accountStorage });
+    setState({ status: "signedIn", user: currentUser, apiClient, accountStorage, earlierUserId });
     // Both writes start at once, so that neither can follow the removals of a later sign-out.
     await Promise.all([
       accountStorage.setValue("pendingAccountChanges", pendingChanges),
@@ -40,6 +52,7 @@ export function createSessionStore(services) {
     const newSession = {
       token,
       accountStorage,
+      earlierUserIds: await listEarlierUserIds(keyValueStorage, user),
       pendingChanges: await accountStorage.getValue("pendingAccountChanges"),
       apiClient: createApiClient({
         apiConfig,
@@ -120,6 +133,12 @@ export function createSessionStore(services) {
       await endSession("deleted");
       await database.close();
       await eraseDiary(services, user.id);
+    },
+
+    /** Stops offering the diary of `earlierUserId`. If it still exists, the next launch offers it. */
+    dismissEarlierDiary() {
+      session.earlierUserIds = session.earlierUserIds.slice(1);
+      return publishUser(state.user);
     },
 
     /** Applies `changes` at once; `syncAccount` sends them to the server. */

@@ -3,9 +3,12 @@ import { useSession } from "../contexts/SessionContext";
 
 /** Renders when the sign-in redirect launches the app, so that no request awaits its code. */
 export default function SignInRedirectScreen() {
-  const { user } = useSession();
+  const { user, earlierUserId } = useSession();
   if (user === null) {
     return <Redirect href="/welcome" />;
+  }
+  if (earlierUserId) {
+    return <Redirect href="/earlier-diary" />;
   }
   return <Redirect href={user.onboardingDone ? "/" : "/signature-setup"} />;
 }

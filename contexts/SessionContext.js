@@ -21,8 +21,6 @@ export function SessionProvider({ children }) {
 
 /** Returns the session's state and actions; see `createSessionStore`. */
 export function useSession() {
-  const { getState, subscribe, signIn, signOut, deleteAccount, updateUser, syncAccount } =
-    useContext(SessionContext);
-  const state = useSyncExternalStore(subscribe, getState);
-  return { ...state, signIn, signOut, deleteAccount, updateUser, syncAccount };
+  const store = useContext(SessionContext);
+  return { ...store, ...useSyncExternalStore(store.subscribe, store.getState) };
 }

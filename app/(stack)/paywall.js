@@ -77,7 +77,7 @@ export default function PaywallScreen() {
         )}
       </ScrollView>
       <View style={styles.footer}>
-        {purchase.error && (
+        {purchase.error && !isMember && (
           <ErrorMessage message={describePurchaseError(purchase.error)} style={styles.error} />
         )}
         {isMember ? (

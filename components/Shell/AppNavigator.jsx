@@ -1,11 +1,14 @@
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
+import { useSession } from "../../contexts/SessionContext";
 import { useTheme } from "../../hooks/useTheme";
 
-/** `user` is null while signed out. A route whose guard is false redirects to the first open one. */
-export default function AppNavigator({ user }) {
+/** A route whose guard is false redirects to the first one whose guard is true. */
+export default function AppNavigator() {
   const { colors } = useTheme();
+  const { user, earlierUserId } = useSession();
+  const isDiaryOpen = user !== null && earlierUserId === undefined;
 
   useEffect(() => SplashScreen.hide(), []);
 
@@ -16,13 +19,16 @@ export default function AppNavigator({ user }) {
       <Stack.Protected guard={user === null}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
-      <Stack.Protected guard={user?.onboardingDone === false}>
+      <Stack.Protected guard={earlierUserId !== undefined}>
+        <Stack.Screen name="earlier-diary" />
+      </Stack.Protected>
+      <Stack.Protected guard={isDiaryOpen && !user.onboardingDone}>
         <Stack.Screen name="(onboarding)" />
       </Stack.Protected>
-      <Stack.Protected guard={user?.onboardingDone === true}>
+      <Stack.Protected guard={isDiaryOpen && user.onboardingDone}>
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>
-      <Stack.Protected guard={user !== null}>
+      <Stack.Protected guard={isDiaryOpen}>
         <Stack.Screen name="(stack)" />
       </Stack.Protected>
     </Stack>

@@ -11,11 +11,11 @@ export default function SessionGate() {
     return null;
   }
   if (user === null) {
-    return <AppNavigator user={null} />;
+    return <AppNavigator />;
   }
   return (
     <AccountProviders key={user.id} userId={user.id}>
-      <AppNavigator user={user} />
+      <AppNavigator />
     </AccountProviders>
   );
 }
