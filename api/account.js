@@ -1,13 +1,13 @@
 /** @typedef {import("./schema").components["schemas"]["User"]} User */
 
 /** @returns {Promise<User>} */
-export function fetchAccount(apiClient) {
-  return apiClient.sendRequest({ method: "GET", url: "/account" });
+export function fetchAccount(apiClient, signal) {
+  return apiClient.sendRequest({ method: "GET", url: "/account", signal });
 }
 
 /** @returns {Promise<User>} */
-export function patchAccount(apiClient, changes) {
-  return apiClient.sendRequest({ method: "PATCH", url: "/account", data: changes });
+export function patchAccount(apiClient, changes, signal) {
+  return apiClient.sendRequest({ method: "PATCH", url: "/account", data: changes, signal });
 }
 
 export function deleteAccount(apiClient) {
@@ -15,8 +15,8 @@ export function deleteAccount(apiClient) {
 }
 
 /** @returns {Promise<{ token: string }>} */
-export function refreshToken(apiClient) {
-  return apiClient.sendRequest({ method: "POST", url: "/auth/refresh" });
+export function refreshToken(apiClient, signal) {
+  return apiClient.sendRequest({ method: "POST", url: "/auth/refresh", signal });
 }
 
 export function revokeSession(apiClient) {

@@ -38,7 +38,17 @@ export function createSessionStore(services) {
       earlierUserIds: [earlierUserId]
     } = session;
     const currentUser = { ...user, ...pendingChanges };
-    setState({ status: "signedIn", user: currentUser, apiClient, accountStorage, earlierUserId });
+    const nextState = {
+      status: "signedIn",
+      user: currentUser,
+      apiClient,
+      accountStorage,
+      earlierUserId
+    };
+    // Every sync reads the account again, and a new state renders every screen.
+    if (state.apiClient !== apiClient || JSON.stringify(state) !== JSON.stringify(nextState)) {
+      setState(nextState);
+    }
     // Both writes start at once, so that neither can follow the removals of a later sign-out.
     await Promise.all([
       accountStorage.setValue("pendingAccountChanges", pendingChanges),
@@ -71,12 +81,12 @@ export function createSessionStore(services) {
     await keyValueStorage.removeItem(CACHED_USER_KEY);
   }
 
-  async function refreshTokenDaily(activeSession) {
+  async function refreshTokenDaily(activeSession, signal) {
     const refreshedAt = await activeSession.accountStorage.getValue("tokenRefreshedAt");
     if (Math.abs(clock.now() - refreshedAt) < millisecondsInDay) {
       return;
     }
-    const { token } = await refreshToken(activeSession.apiClient);
+    const { token } = await refreshToken(activeSession.apiClient, signal);
     if (session === activeSession) {
       session.token = token;
       await tokenStorage.setToken(token);
@@ -148,12 +158,12 @@ export function createSessionStore(services) {
     },
 
     /** Sends pending account changes, reads the server's copy and keeps the token valid. */
-    async syncAccount() {
+    async syncAccount(signal) {
       const activeSession = session;
       const { apiClient, pendingChanges } = activeSession;
       const user = await (pendingChanges
-        ? patchAccount(apiClient, pendingChanges)
-        : fetchAccount(apiClient));
+        ? patchAccount(apiClient, pendingChanges, signal)
+        : fetchAccount(apiClient, signal));
       if (session !== activeSession) {
         return;
       }
@@ -161,7 +171,7 @@ export function createSessionStore(services) {
         session.pendingChanges = null;
       }
       await publishUser(user);
-      await refreshTokenDaily(activeSession);
+      await refreshTokenDaily(activeSession, signal);
     }
   };
 }

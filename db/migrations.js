@@ -18,7 +18,9 @@ const MIGRATIONS = [
     search_text TEXT,
     photo_remote_key TEXT,
     photo_local_uri TEXT,
-    thumbnail_local_uri TEXT
+    thumbnail_local_uri TEXT,
+    stored_updated_at INTEGER, -- The version that the server is known to hold.
+    erased_updated_at INTEGER -- The purged version whose files have been erased.
   );
   CREATE INDEX stamps_by_month ON stamps (month, captured_at, id) WHERE deleted_at IS NULL;
   CREATE INDEX stamps_by_day ON stamps (day_date, captured_at, id) WHERE deleted_at IS NULL;
@@ -104,6 +106,32 @@ const MIGRATIONS = [
     sync_state TEXT NOT NULL,
     strokes TEXT
   );
+
+  CREATE TABLE sync_checkpoint (
+    full_pull_id TEXT,
+    page_count INTEGER NOT NULL,
+    is_full_pull_complete INTEGER NOT NULL,
+    is_first_sync INTEGER NOT NULL
+  );
+  INSERT INTO sync_checkpoint VALUES (NULL, 0, FALSE, TRUE);
+
+  -- Each of these indexes holds only outstanding sync work, so an idle run reads no rows.
+  CREATE INDEX stamps_unsynced ON stamps (id) WHERE sync_state != 'synced';
+  CREATE INDEX albums_unsynced ON albums (id) WHERE sync_state != 'synced';
+  CREATE INDEX walls_unsynced ON walls (id) WHERE sync_state != 'synced';
+  CREATE INDEX wall_items_unsynced ON wall_items (id) WHERE sync_state != 'synced';
+  CREATE INDEX scrapbooks_unsynced ON scrapbooks (id) WHERE sync_state != 'synced';
+  CREATE INDEX pages_unsynced ON pages (id) WHERE sync_state != 'synced';
+  CREATE INDEX page_elements_unsynced ON page_elements (id) WHERE sync_state != 'synced';
+  CREATE INDEX signatures_unsynced ON signatures (id) WHERE sync_state != 'synced';
+  CREATE INDEX stamps_to_upload ON stamps (day_date, captured_at)
+    WHERE photo_remote_key IS NULL AND photo_local_uri IS NOT NULL AND day_date IS NOT NULL;
+  CREATE INDEX stamps_without_thumbnail ON stamps (day_date, captured_at)
+    WHERE photo_remote_key IS NOT NULL AND thumbnail_local_uri IS NULL AND day_date IS NOT NULL;
+  CREATE INDEX stamps_without_photo ON stamps (day_date, captured_at)
+    WHERE photo_remote_key IS NOT NULL AND photo_local_uri IS NULL AND day_date IS NOT NULL;
+  CREATE INDEX stamps_to_erase ON stamps (id)
+    WHERE day_date IS NULL AND erased_updated_at IS NOT updated_at;
   `
 ];
 

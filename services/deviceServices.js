@@ -13,6 +13,7 @@ import { network } from "./network";
 import { notifications } from "./notifications";
 import { photoPicker } from "./photoPicker";
 import { photoStorage } from "./photoStorage";
+import { createPhotoTransfer } from "./photoTransfer";
 import { createSignInFlow } from "./signInFlow";
 import { tokenStorage } from "./tokenStorage";
 
@@ -31,9 +32,11 @@ export function createDeviceServices({ apiBaseUrl }) {
     location,
     network,
     notifications,
+    openSocket: (url) => new WebSocket(url),
     openSystemSettings: openSettings,
     photoPicker,
     photoStorage,
+    photoTransfer: createPhotoTransfer(),
     signInFlow: createSignInFlow(apiBaseUrl),
     sqlite: { openDatabaseAsync, deleteDatabaseAsync },
     tokenStorage

@@ -3,6 +3,7 @@ import { DatabaseProvider } from "../../contexts/DatabaseContext";
 import { DialogProvider } from "../../contexts/DialogContext";
 import { EntitlementProvider } from "../../contexts/EntitlementContext";
 import { ReminderProvider } from "../../contexts/ReminderContext";
+import { SyncProvider } from "../../contexts/SyncContext";
 import AppLockGate from "../Lock/AppLockGate";
 import StampViewerHost from "../Viewer/StampViewerHost";
 
@@ -13,11 +14,13 @@ export default function AccountProviders({ userId, children }) {
       <AppLockGate>
         <DatabaseProvider userId={userId}>
           <ReminderProvider>
-            <EntitlementProvider>
-              <DialogProvider>
-                <StampViewerHost>{children}</StampViewerHost>
-              </DialogProvider>
-            </EntitlementProvider>
+            <SyncProvider>
+              <EntitlementProvider>
+                <DialogProvider>
+                  <StampViewerHost>{children}</StampViewerHost>
+                </DialogProvider>
+              </EntitlementProvider>
+            </SyncProvider>
           </ReminderProvider>
         </DatabaseProvider>
       </AppLockGate>

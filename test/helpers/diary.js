@@ -8,17 +8,21 @@ import { createTestServices } from "../services/testServices";
  * Returns { services, user, database } for a signed-in member with an empty diary. `database` is a
  * second connection: fill it before rendering the app, and read it afterwards.
  */
-export async function createTestDiary(userFields = {}) {
+export async function createTestDiary({ authSubject = "sam@example.com", ...userFields } = {}) {
   const services = await createTestServices();
-  const user = {
-    id: services.createId(),
-    authSubject: "sam@example.com",
-    createdAt: "2027-01-01T00:00:00.000Z",
-    locationPostmark: false,
-    onboardingDone: true,
-    ...userFields
-  };
-  const signInFlow = { authorize: async () => ({ token: "test-token", user }) };
+  const credentials = services.server.signIn(authSubject, { onboardingDone: true, ...userFields });
+  return openTestDiary(services, credentials);
+}
+
+/** Returns the same account as `diary` on a new phone, before its first sync. */
+export async function addTestDevice({ services: { server }, user }) {
+  return openTestDiary(await createTestServices(server), await server.signIn(user.authSubject));
+}
+
+/** Stores the session of `credentials`, which is { token, user }, and opens that user's diary. */
+export async function openTestDiary(services, credentials) {
+  const { user } = credentials;
+  const signInFlow = { authorize: async () => credentials };
   await createSessionStore({ ...services, signInFlow }).signIn();
   return { services, user, database: await openDatabase(services, user.id) };
 }

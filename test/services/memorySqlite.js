@@ -1,6 +1,9 @@
 import initSqlJs from "sql.js";
 
 function createConnection(database) {
+  // A test and the app it renders share this connection; SQLite would make one wait for the other.
+  let writeLock = Promise.resolve();
+
   function listRows(sql, parameters) {
     const statement = database.prepare(sql, parameters);
     try {
@@ -14,6 +17,17 @@ function createConnection(database) {
     }
   }
 
+  async function runTransaction(task) {
+    database.exec("BEGIN");
+    try {
+      await task();
+      database.exec("COMMIT");
+    } catch (error) {
+      database.exec("ROLLBACK");
+      throw error;
+    }
+  }
+
   return {
     execAsync: async (sql) => database.exec(sql),
     getAllAsync: async (sql, parameters) => listRows(sql, parameters),
@@ -22,17 +36,13 @@ function createConnection(database) {
       database.run(sql, parameters);
       return { changes: database.getRowsModified() };
     },
-    async withTransactionAsync(task) {
-      database.exec("BEGIN");
-      try {
-        await task();
-        database.exec("COMMIT");
-      } catch (error) {
-        database.exec("ROLLBACK");
-        throw error;
-      }
+    withTransactionAsync(task) {
+      const result = writeLock.then(() => runTransaction(task));
+      writeLock = result.catch(() => {});
+      return result;
     },
-    closeAsync: async () => {}
+    closeAsync: async () => {},
+    releaseMemory: () => database.close()
   };
 }
 
@@ -43,12 +53,12 @@ export async function createMemorySqlite() {
   return {
     async openDatabaseAsync(name) {
       if (!databases.has(name)) {
-        databases.set(name, new Database());
+        databases.set(name, createConnection(new Database()));
       }
-      return createConnection(databases.get(name));
+      return databases.get(name);
     },
     async deleteDatabaseAsync(name) {
-      databases.get(name).close();
+      databases.get(name).releaseMemory();
       databases.delete(name);
     },
     listDatabaseNames: () => [...databases.keys()]

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createFakeBilling } from "../../dev/fakeBilling";
+import { createMemoryServer } from "../server/memoryServer";
+import { createTransportServices } from "../server/transportServices";
 import { createTestClock, createTestState } from "./deviceState";
 import { createMemorySqlite } from "./memorySqlite";
 import {
@@ -13,16 +15,17 @@ import { createTestLocation } from "./testLocation";
 import { createTestNotifications } from "./testNotifications";
 import { createTestImageManipulator, createTestPhotoPicker } from "./testPhotos";
 
-/** Returns the services of one phone, whose clock reads 10:00 on Sunday 14 March 2027. */
-export async function createTestServices() {
+/**
+ * Returns the services of one phone, whose clock reads 10:00 on Sunday 14 March 2027. Pass another
+ * phone's `services.server` as `sharedServer` to connect both to it.
+ */
+export async function createTestServices(sharedServer) {
   const clock = createTestClock("2027-03-14T10:00:00");
   const billing = createFakeBilling(clock, { status: "active" });
   const photoStorage = createMemoryPhotoStorage();
+  const server = sharedServer ?? createMemoryServer(clock);
   return {
-    apiConfig: {
-      baseURL: "https://api.stamplet.test",
-      adapter: () => Promise.reject(new Error("Network Error"))
-    },
+    ...createTransportServices(server, photoStorage),
     appState: createTestState("active"),
     appSwitcher: { setPreviewHidden: jest.fn() },
     billing,
@@ -39,7 +42,8 @@ export async function createTestServices() {
     openSystemSettings: jest.fn(),
     photoPicker: createTestPhotoPicker(photoStorage),
     photoStorage,
-    signInFlow: { authorize: jest.fn() },
+    server,
+    signInFlow: { authorize: jest.fn(async () => server.signIn("sam@example.com")) },
     sqlite: await createMemorySqlite(),
     tokenStorage: createMemoryTokenStorage()
   };

@@ -1,0 +1,63 @@
+// Files change inside the write queue, so that a pull cannot purge or revive a stamp between the
+// check of its row and the change to its files.
+import {
+  listStampFiles,
+  listStampIdsToErase,
+  markFilesErased,
+  setFilePaths,
+  settleStampStates
+} from "../db/syncPhotos";
+import { buildPhotoPaths } from "../utils/photoPaths";
+
+const ERASE_BATCH_SIZE = 50;
+const PATH_FIELDS = { photo: "photoLocalUri", thumbnail: "thumbnailLocalUri" };
+
+/** Moves each { id, result } download of `variant` into the diary, unless its stamp is purged. */
+export async function storeDownloads({ database, photoStorage, write }, variant, downloads) {
+  const temporaryUrisById = new Map(downloads.map(({ id, result }) => [id, result]));
+  try {
+    await write(async (transaction) => {
+      const pathsById = {};
+      for (const { id } of await listStampFiles(transaction, [...temporaryUrisById.keys()])) {
+        pathsById[id] = buildPhotoPaths(database.userId, id)[PATH_FIELDS[variant]];
+        await photoStorage.importFile(temporaryUrisById.get(id), pathsById[id]);
+        temporaryUrisById.delete(id);
+      }
+      await setFilePaths(transaction, variant, pathsById);
+      // The server may have lost the photo during the download, which then needs an upload.
+      await settleStampStates(transaction, Object.keys(pathsById));
+    });
+  } finally {
+    for (const uri of temporaryUrisById.values()) {
+      await photoStorage.deleteTemporaryFile(uri);
+    }
+  }
+}
+
+/** Clears the path of each file of `stampIds` that no longer exists, so that it downloads again. */
+export function forgetMissingFiles({ photoStorage, write }, stampIds) {
+  return write(async (transaction) => {
+    for (const stamp of await listStampFiles(transaction, stampIds)) {
+      for (const [variant, field] of Object.entries(PATH_FIELDS)) {
+        if (stamp[field] !== null && !(await photoStorage.hasFile(stamp[field]))) {
+          await setFilePaths(transaction, variant, { [stamp.id]: null });
+          await settleStampStates(transaction, [stamp.id]);
+        }
+      }
+    }
+  });
+}
+
+export async function erasePurgedFiles({ database, photoStorage, write }) {
+  while ((await listStampIdsToErase(database, 1)).length > 0) {
+    await write(async (transaction) => {
+      const stampIds = await listStampIdsToErase(transaction, ERASE_BATCH_SIZE);
+      // The paths are derived, because an interrupted download leaves a file that no row names.
+      const paths = stampIds.flatMap((id) => Object.values(buildPhotoPaths(database.userId, id)));
+      for (const path of paths) {
+        await photoStorage.deleteFile(path);
+      }
+      await markFilesErased(transaction, stampIds);
+    });
+  }
+}
