@@ -4,6 +4,7 @@ import { network } from "./network";
 import { notifications } from "./notifications";
 import { openSystemSettings } from "./openSystemSettings";
 import { photoStorage, startFileWorker } from "./photoStorage";
+import { photoTransfer } from "./photoTransfer";
 import { tokenStorage } from "./tokenStorage";
 
 /** Returns stand-ins for the device services that have no web implementation. */
@@ -17,6 +18,7 @@ export async function createBrowserServices() {
     notifications,
     openSystemSettings,
     photoStorage,
+    photoTransfer,
     tokenStorage
   };
 }
