@@ -19,7 +19,7 @@ export function resetCheckpoint(transaction, fullPullId) {
   );
 }
 
-export function advanceCheckpoint(transaction, isLastPage) {
+export function advanceCheckpoint(transaction, { isLastPage }) {
   const completion = isLastPage ? ", is_full_pull_complete = TRUE, is_first_sync = FALSE" : "";
   return transaction.execute(`UPDATE sync_checkpoint SET page_count = page_count + 1${completion}`);
 }

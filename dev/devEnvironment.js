@@ -1,6 +1,8 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { createSessionStore } from "../api/sessionStore";
+import { openDatabase } from "../db/database";
+import { advanceCheckpoint } from "../db/syncCheckpoint";
 import { createDeviceServices } from "../services/deviceServices";
 import { createBrowserServices } from "./browser/browserServices";
 import { createFakeBilling } from "./fakeBilling";
@@ -9,7 +11,7 @@ import { loadSeedDiary } from "./seed/loadSeedDiary";
 const SETTINGS_KEY = "dev.settings";
 const DEFAULT_SETTINGS = { billing: {}, clockOffsetMs: 0, usesServerBilling: false };
 
-async function applyInitialState(services, { credentials, seed }) {
+async function applyInitialState(services, { credentials, seed, hasSynced }) {
   if (credentials) {
     const signInFlow = { authorize: async () => credentials };
     await createSessionStore({ ...services, signInFlow }).signIn();
@@ -17,11 +19,16 @@ async function applyInitialState(services, { credentials, seed }) {
   if (seed) {
     await loadSeedDiary(services, credentials.user.id, seed);
   }
+  if (hasSynced) {
+    const database = await openDatabase(services, credentials.user.id);
+    await database.write((transaction) => advanceCheckpoint(transaction, { isLastPage: true }));
+    await database.close();
+  }
 }
 
 /**
  * Returns { services, fakeBilling, getSettings, updateSettings }. Settings persist across launches.
- * `initialState` is { settings, credentials, seed } and applies to the first launch only.
+ * `initialState` is { settings, credentials, seed, hasSynced } and applies to the first launch only.
  */
 export async function createDevEnvironment({
   apiBaseUrl = Constants.expoConfig.extra.apiBaseUrl,

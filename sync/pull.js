@@ -26,7 +26,7 @@ async function commitPage(context, page, isFirstPage) {
     }
     const records = page.records.map(convertWireToRecord);
     const newerRowCount = await mergeServerRecords(transaction, records);
-    await advanceCheckpoint(transaction, !page.hasMore);
+    await advanceCheckpoint(transaction, { isLastPage: !page.hasMore });
     return { checkpoint: await getCheckpoint(transaction), newerRowCount };
   });
   await saveCursor(context, page.cursor, checkpoint);
