@@ -1,7 +1,7 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
-const EXCLUDED_DIRECTORIES = ["server", "screenshots", "test-results", "dev/.data"];
+const EXCLUDED_DIRECTORIES = ["server", "screenshots", "test-results", "dev/.data", "dev/dist"];
 
 function buildDirectoryPattern(directory) {
   const absolutePath = path.join(__dirname, directory, path.sep);

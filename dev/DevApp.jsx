@@ -1,17 +1,25 @@
 import { useEffect, useState } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import Root from "../Root";
 import { createDevEnvironment } from "./devEnvironment";
+import DevMenu from "./menu/DevMenu";
 
 // End-to-end tests define this global before the bundle runs; see e2e/fixtures/app.js.
-const launchOptions = globalThis.launchOptions ?? {};
-const environmentPromise = createDevEnvironment(launchOptions);
+const { hasDevMenu = true, ...environmentOptions } = globalThis.launchOptions ?? {};
 
 export default function DevApp() {
   const [environment, setEnvironment] = useState(null);
 
   useEffect(() => {
-    environmentPromise.then(setEnvironment);
+    createDevEnvironment(environmentOptions).then(setEnvironment);
   }, []);
 
-  return environment && <Root services={environment.services} />;
+  return (
+    environment && (
+      <SafeAreaProvider>
+        <Root services={environment.services} />
+        {hasDevMenu && <DevMenu environment={environment} />}
+      </SafeAreaProvider>
+    )
+  );
 }

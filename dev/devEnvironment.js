@@ -9,7 +9,12 @@ import { createFakeBilling } from "./fakeBilling";
 import { loadSeedDiary } from "./seed/loadSeedDiary";
 
 const SETTINGS_KEY = "dev.settings";
-const DEFAULT_SETTINGS = { billing: {}, clockOffsetMs: 0, usesServerBilling: false };
+const DEFAULT_SETTINGS = {
+  billing: {},
+  clockOffsetMs: 0,
+  pendingSeedStampCount: 0,
+  usesServerBilling: false
+};
 
 async function applyInitialState(services, { credentials, seed, hasSynced }) {
   if (credentials) {
@@ -23,6 +28,18 @@ async function applyInitialState(services, { credentials, seed, hasSynced }) {
     const database = await openDatabase(services, credentials.user.id);
     await database.write((transaction) => advanceCheckpoint(transaction, { isLastPage: true }));
     await database.close();
+  }
+}
+
+/** Runs before the app opens its database, so that only one connection writes. */
+async function seedSignedInDiary(services, stampCount) {
+  const sessionStore = createSessionStore(services);
+  await sessionStore.restoreSession();
+  const { user } = sessionStore.getState();
+  if (user) {
+    await loadSeedDiary(services, user.id, { stampCount });
+  } else {
+    console.warn("The seed diary was not loaded because no account is signed in.");
   }
 }
 
@@ -58,8 +75,10 @@ export async function createDevEnvironment({
 
   if (!storedSettings) {
     await applyInitialState(services, initialState);
-    await updateSettings({});
+  } else if (settings.pendingSeedStampCount > 0) {
+    await seedSignedInDiary(services, settings.pendingSeedStampCount);
   }
+  await updateSettings({ pendingSeedStampCount: 0 });
 
   const environment = { services, fakeBilling, getSettings: () => settings, updateSettings };
   // Lets end-to-end tests and the debugger's console change settings while the app runs.

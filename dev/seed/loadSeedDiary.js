@@ -1,6 +1,7 @@
 import { openDatabase } from "../../db/database";
 import { upsertRecords } from "../../db/recordRows";
 import { RECORD_TYPES } from "../../db/recordTypes";
+import { getSignatureStrokes } from "../../db/signature";
 import { buildPhotoPaths } from "../../utils/photoPaths";
 import { storeSeedPhoto } from "./seedPhotos";
 import { generateSeedRecords, selectSeedPhoto } from "./seedRecords";
@@ -22,6 +23,7 @@ function groupStampsByPhoto(userId, stamps) {
 /**
  * Adds a generated diary to the database of `userId`, which the app must not have open. `options`
  * are those of `generateSeedRecords`. With the `syncState` "synced", nothing is left to upload.
+ * An existing signature is kept.
  */
 export async function loadSeedDiary(services, userId, { syncState = "pending", ...options }) {
   const records = generateSeedRecords({ userId, now: services.clock.now(), ...options });
@@ -32,8 +34,10 @@ export async function loadSeedDiary(services, userId, { syncState = "pending", .
   );
 
   const database = await openDatabase(services, userId);
+  const hasSignature = (await getSignatureStrokes(database)) !== null;
+  const types = Object.keys(RECORD_TYPES).filter((type) => type !== "signature" || !hasSignature);
   await database.write(async (transaction) => {
-    for (const type of Object.keys(RECORD_TYPES)) {
+    for (const type of types) {
       await upsertRecords(transaction, type, listRecords(type), syncState);
     }
     for (const { paths, stampIds } of photoGroups) {
