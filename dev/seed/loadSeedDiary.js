@@ -6,6 +6,8 @@ import { buildPhotoPaths } from "../../utils/photoPaths";
 import { storeSeedPhoto } from "./seedPhotos";
 import { generateSeedRecords, selectSeedPhoto } from "./seedRecords";
 
+const PAGE_CACHE_SIZE_KB = 64 * 1024;
+
 /** Stamps that show the same crop share its files, so that a large diary loads in seconds. */
 function groupStampsByPhoto(userId, stamps) {
   const groups = new Map();
@@ -34,6 +36,9 @@ export async function loadSeedDiary(services, userId, { syncState = "pending", .
   );
 
   const database = await openDatabase(services, userId);
+  // With the default 2 MB cache, a large transaction writes each page to storage several times.
+  await database.listRows(`PRAGMA cache_size = -${PAGE_CACHE_SIZE_KB}`);
+  await database.listRows("PRAGMA temp_store = MEMORY");
   const hasSignature = (await getSignatureStrokes(database)) !== null;
   const types = Object.keys(RECORD_TYPES).filter((type) => type !== "signature" || !hasSignature);
   await database.write(async (transaction) => {
