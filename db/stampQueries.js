@@ -80,10 +80,12 @@ export function listMonthCounts(reader, albumId = null) {
   );
 }
 
+const IS_RECENTLY_DELETED = "stamps.deleted_at IS NOT NULL AND stamps.day_date IS NOT NULL";
+
 export function listRecentlyDeletedStamps(reader) {
   return selectStamps(
     reader,
-    `WHERE stamps.deleted_at IS NOT NULL AND stamps.day_date IS NOT NULL
+    `WHERE ${IS_RECENTLY_DELETED}
      ORDER BY stamps.deleted_at DESC, stamps.id`
   );
 }
@@ -91,6 +93,13 @@ export function listRecentlyDeletedStamps(reader) {
 export async function countStamps(reader) {
   const { stampCount } = await reader.getRow(
     "SELECT COUNT(*) AS stampCount FROM stamps WHERE deleted_at IS NULL"
+  );
+  return stampCount;
+}
+
+export async function countRecentlyDeletedStamps(reader) {
+  const { stampCount } = await reader.getRow(
+    `SELECT COUNT(*) AS stampCount FROM stamps WHERE ${IS_RECENTLY_DELETED}`
   );
   return stampCount;
 }

@@ -1,6 +1,67 @@
+import { router } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+import { StyleSheet } from "react-native";
+import AppText from "../../components/common/AppText";
+import LoadingState from "../../components/common/LoadingState";
 import Screen from "../../components/common/Screen";
-import TitleHeader from "../../components/Header/TitleHeader";
+import SignatureForm from "../../components/Signature/SignatureForm";
+import { useEntitlement } from "../../contexts/EntitlementContext";
+import { useSession } from "../../contexts/SessionContext";
+import { useSyncStatus } from "../../contexts/SyncContext";
+import { getSignatureStrokes } from "../../db/signature";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 
+const selectIsFirstSyncRunning = ({ isFirstSync, phase }) => isFirstSync && phase === "syncing";
+
+/** Setup ends when the account has a signature, whether it was drawn here or arrived by sync. */
 export default function SignatureSetupScreen() {
-  return <Screen header={<TitleHeader title="Draw your mark" />} />;
+  const { updateUser } = useSession();
+  const { isEntitled } = useEntitlement();
+  const isFirstSyncRunning = useSyncStatus(selectIsFirstSyncRunning);
+  // The parameter repeats the query when the sync ends, so that an earlier null is not trusted.
+  const strokes = useLiveQuery(getSignatureStrokes, isFirstSyncRunning);
+  const hasSignature = Boolean(strokes);
+
+  // Once shown, the pad stays: a sync retry must not discard a drawing.
+  const [isPadShown, setIsPadShown] = useState(false);
+  if (!isPadShown && !isFirstSyncRunning && strokes === null) {
+    setIsPadShown(true);
+  }
+
+  const finishSetup = useEffectEvent(() => {
+    updateUser({ onboardingDone: true });
+    if (!isEntitled) {
+      router.replace("/paywall?from=setup");
+    }
+  });
+  useEffect(() => {
+    if (hasSignature) {
+      finishSetup();
+    }
+  }, [hasSignature]);
+
+  return (
+    <Screen>
+      {isPadShown ? (
+        <SignatureForm>
+          <AppText variant="eyebrow" color="primary" style={styles.step}>
+            Step 1 of 2
+          </AppText>
+          <AppText role="heading" variant="title">
+            Draw your mark
+          </AppText>
+          <AppText color="textMuted">
+            Initials, a doodle, a flourish. It’s the only handwriting in your diary, and it signs
+            your scrapbook pages.
+          </AppText>
+        </SignatureForm>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  step: { marginTop: "6%" }
+});
