@@ -10,6 +10,13 @@ export function listAlbums(reader) {
   );
 }
 
+/** Returns { id, name }, or null if the album does not exist or is deleted. */
+export function getAlbum(reader, albumId) {
+  return reader.getRow("SELECT id, name FROM albums WHERE id = ? AND deleted_at IS NULL", [
+    albumId
+  ]);
+}
+
 export async function createAlbum(database, name) {
   const id = database.createId();
   await database.write((transaction) => {

@@ -23,7 +23,9 @@ const MIGRATIONS = [
     erased_updated_at INTEGER -- The purged version whose files have been erased.
   );
   CREATE INDEX stamps_by_month ON stamps (month, captured_at, id) WHERE deleted_at IS NULL;
-  CREATE INDEX stamps_by_day ON stamps (day_date, captured_at, id) WHERE deleted_at IS NULL;
+  -- The last two columns let search scan this index without reading the table.
+  CREATE INDEX stamps_by_day ON stamps (day_date, captured_at, id, album_id, search_text)
+    WHERE deleted_at IS NULL;
   CREATE INDEX stamps_by_album ON stamps (album_id, month, captured_at, id) WHERE deleted_at IS NULL;
   CREATE INDEX stamps_recently_deleted ON stamps (deleted_at)
     WHERE deleted_at IS NOT NULL AND day_date IS NOT NULL;

@@ -103,3 +103,21 @@ export async function countRecentlyDeletedStamps(reader) {
   );
   return stampCount;
 }
+
+/** Returns the last `limit` stamps of an album, newest first. */
+export function listLatestAlbumStamps(reader, albumId, limit) {
+  return selectStamps(
+    reader,
+    `WHERE stamps.deleted_at IS NULL AND stamps.album_id = ?
+     ORDER BY stamps.month DESC, stamps.captured_at DESC, stamps.id DESC LIMIT ?`,
+    [albumId, limit]
+  );
+}
+
+/** Returns the latest dayDate that has a stamp, or null in an empty diary. */
+export async function getLastDayDate(reader) {
+  const { dayDate } = await reader.getRow(
+    "SELECT MAX(day_date) AS dayDate FROM stamps WHERE deleted_at IS NULL"
+  );
+  return dayDate;
+}

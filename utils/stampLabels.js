@@ -14,6 +14,9 @@ export function describeStamp({ caption, dayDate, postmarkCity }) {
 /** Returns the accessibility label of a calendar day, such as "Friday 12 March 2027, 2 stamps". */
 export function describeDay({ dayDate, today, stampCount }) {
   const date = `${dayDate === today ? "Today, " : ""}${formatDayDate(dayDate, "EEEE d MMMM yyyy")}`;
+  if (stampCount === undefined) {
+    return date;
+  }
   if (stampCount > 0) {
     return `${date}, ${formatCount(stampCount, "stamp")}`;
   }

@@ -11,8 +11,9 @@ import DayThumbnail from "./DayThumbnail";
 const SLOT_GAP = 5;
 
 /**
- * One day in a column of `width` points. `stamps` are the day's, oldest first. A filled slot opens
- * them, an empty one calls `onAddStamp(dayDate)`, and an empty future one is disabled.
+ * One day in a column of `width` points. `stamps` are the day's, oldest first, or undefined while
+ * they load. A filled slot opens them, an empty one calls `onAddStamp(dayDate)`, and an empty
+ * future one is disabled.
  */
 export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
   const { colors } = useTheme();
@@ -20,9 +21,9 @@ export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
   const faceRef = useRef(null);
   const size = Math.floor(width) - SLOT_GAP;
   const dayNumber = Number(dayDate.slice(-2));
-  const isFilled = stamps.length > 0;
+  const isFilled = stamps?.length > 0;
   const isToday = dayDate === today;
-  const isDisabled = !isFilled && dayDate > today;
+  const isDisabled = !isFilled && (stamps === undefined || dayDate > today);
   const hasOutline = !isFilled && !isDisabled && !isToday;
 
   function openDay() {
@@ -38,7 +39,7 @@ export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
 
   return (
     <Touchable
-      aria-label={describeDay({ dayDate, today, stampCount: stamps.length })}
+      aria-label={describeDay({ dayDate, today, stampCount: stamps?.length })}
       disabled={isDisabled}
       onPress={openDay}
       style={[styles.target, { width, height: Math.max(size + SLOT_GAP, MIN_TARGET_SIZE) }]}

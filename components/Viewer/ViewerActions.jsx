@@ -1,15 +1,23 @@
 import { router } from "expo-router";
 import PencilIcon from "lucide-react-native/icons/pencil";
+import PinIcon from "lucide-react-native/icons/pin";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
+import { useStampDeletion } from "../../hooks/useStampDeletion";
 import { useWriteGuard } from "../../hooks/useWriteGuard";
 import Toolbar from "../common/Toolbar";
 
 export default function ViewerActions({ stamp }) {
   const guardWrite = useWriteGuard();
+  const requestStampDeletion = useStampDeletion();
+  const openRoute = (name) => guardWrite(() => router.push(`/stamps/${stamp.id}/${name}`));
   const actions = [
+    { label: "Edit", icon: PencilIcon, onPress: () => openRoute("edit") },
+    { label: "Put on a wall", icon: PinIcon, onPress: () => openRoute("put-on-wall") },
     {
-      label: "Edit",
-      icon: PencilIcon,
-      onPress: () => guardWrite(() => router.push(`/stamps/${stamp.id}/edit`))
+      label: "Delete",
+      icon: Trash2Icon,
+      isDestructive: true,
+      onPress: () => requestStampDeletion([stamp.id])
     }
   ];
   return <Toolbar actions={actions} />;

@@ -38,7 +38,9 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.card
   },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
     minHeight: 66,
     alignItems: "center",
     gap: 5,

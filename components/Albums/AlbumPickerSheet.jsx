@@ -1,0 +1,80 @@
+import FolderMinusIcon from "lucide-react-native/icons/folder-minus";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { GUTTERS } from "../../constants/theme";
+import { listAlbums } from "../../db/albums";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { formatCount } from "../../utils/text";
+import ActionButton from "../common/ActionButton";
+import AppText from "../common/AppText";
+import Touchable from "../common/Touchable";
+import BottomSheet from "../Modal/BottomSheet";
+import AlbumCover from "./AlbumCover";
+
+const COVER_SIZE = 56;
+
+/** Calls `onClosed` with { albumId } (null for no album), { isNewAlbum: true }, or null on cancel. */
+export default function AlbumPickerSheet({ onClosed }) {
+  const albums = useLiveQuery(listAlbums);
+  const [choice, setChoice] = useState(undefined);
+
+  function renderAlbum({ item: album }) {
+    const countText = formatCount(album.stampCount, "stamp");
+    return (
+      <Touchable
+        aria-label={`${album.name}, ${countText}`}
+        onPress={() => setChoice({ albumId: album.id })}
+        style={styles.row}
+      >
+        <AlbumCover albumId={album.id} size={COVER_SIZE} />
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          {album.name}
+        </AppText>
+        <AppText variant="label" color="textMuted">
+          {countText}
+        </AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <BottomSheet
+      title="Move to album"
+      isVisible={choice === undefined}
+      onDismiss={() => setChoice(null)}
+      onHidden={() => onClosed(choice)}
+    >
+      <FlatList data={albums} renderItem={renderAlbum} style={styles.list} />
+      <View style={styles.buttons}>
+        <ActionButton
+          label="No album"
+          icon={FolderMinusIcon}
+          variant="secondary"
+          onPress={() => setChoice({ albumId: null })}
+          style={styles.button}
+        />
+        <ActionButton
+          label="New album"
+          icon={PlusIcon}
+          onPress={() => setChoice({ isNewAlbum: true })}
+          style={styles.button}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    paddingHorizontal: 24,
+    paddingVertical: 6
+  },
+  name: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 10, padding: GUTTERS.card },
+  button: { flexGrow: 1 }
+});

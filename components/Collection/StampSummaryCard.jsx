@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+import { RADII, SHADOWS } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+import AppText from "../common/AppText";
+import StampFace from "../Stamp/StampFace";
+
+const STAMP_SIZE = 84;
+
+/** A list card: the stamp on the left, then its caption, `detail` and `children`. */
+export default function StampSummaryCard({ stamp, detail, faceRef, children }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <View style={[styles.mount, { backgroundColor: colors.sheet }]}>
+        <View ref={faceRef} collapsable={false}>
+          <StampFace stamp={stamp} size={STAMP_SIZE} />
+        </View>
+      </View>
+      <View style={styles.text}>
+        <AppText
+          variant="heading"
+          color={stamp.caption ? "text" : "textMuted"}
+          numberOfLines={2}
+          style={styles.caption}
+        >
+          {stamp.caption || "No caption"}
+        </AppText>
+        <AppText variant="label" color="textMuted" numberOfLines={2}>
+          {detail}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    marginBottom: 14,
+    borderRadius: RADII.card,
+    boxShadow: SHADOWS.card
+  },
+  mount: {
+    justifyContent: "center",
+    padding: 16,
+    borderTopLeftRadius: RADII.card,
+    borderBottomLeftRadius: RADII.card
+  },
+  text: { flex: 1, justifyContent: "center", gap: 4, paddingHorizontal: 16, paddingVertical: 12 },
+  caption: { fontSize: 17, lineHeight: 22 }
+});

@@ -1,0 +1,55 @@
+import { createMemorySqlite } from "../test/services/memorySqlite";
+import { applyMigrations } from "./migrations";
+import { RECORD_TYPES } from "./recordTypes";
+
+let connection;
+
+beforeEach(async () => {
+  connection = await (await createMemorySqlite()).openDatabaseAsync("diary.db");
+});
+
+async function listColumnNames(table) {
+  const rows = await connection.getAllAsync("SELECT name FROM pragma_table_info(?)", [table]);
+  return rows.map((row) => row.name);
+}
+
+test.each(Object.entries(RECORD_TYPES))(
+  "creates every column of the record type %s",
+  async (_type, { table, columns, derivedColumns = {} }) => {
+    await applyMigrations(connection);
+
+    expect(await listColumnNames(table)).toEqual(
+      expect.arrayContaining([
+        ...["id", "updated_at", "deleted_at", "sync_state"],
+        ...Object.values(columns),
+        ...Object.keys(derivedColumns)
+      ])
+    );
+  }
+);
+
+test("keeps the rows of a database that is already current", async () => {
+  await applyMigrations(connection);
+  await connection.runAsync(
+    "INSERT INTO albums (id, updated_at, sync_state) VALUES ('a', 0, 'synced')"
+  );
+
+  await applyMigrations(connection);
+
+  expect(await connection.getAllAsync("SELECT id FROM albums")).toEqual([{ id: "a" }]);
+});
+
+test("refuses a database from a newer version of the app", async () => {
+  await connection.execAsync("PRAGMA user_version = 999");
+
+  await expect(applyMigrations(connection)).rejects.toThrow(/schema version .* got 999/);
+});
+
+test("rolls back a migration that fails partway", async () => {
+  await connection.execAsync("CREATE TABLE signatures (id TEXT)");
+
+  await expect(applyMigrations(connection)).rejects.toThrow("already exists");
+
+  expect(await listColumnNames("stamps")).toEqual([]);
+  expect(await connection.getFirstAsync("PRAGMA user_version")).toEqual({ user_version: 0 });
+});

@@ -1,0 +1,23 @@
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { ActionSheetIOS, Platform } from "react-native";
+
+let showNativeSheet;
+
+// The iOS menu is native and renders nothing, so its options are read from the call.
+beforeEach(() => {
+  showNativeSheet = jest.spyOn(ActionSheetIOS, "showActionSheetWithOptions");
+  showNativeSheet.mockReset().mockImplementation(() => {});
+});
+
+/** Waits for the menu of `useActionMenu`, then chooses the action with `label`. */
+export async function chooseMenuAction(label) {
+  if (Platform.OS === "android") {
+    await fireEventAsync.press(await screen.findByText(label));
+    return;
+  }
+  await waitFor(() => expect(showNativeSheet).toHaveBeenCalled());
+  const [{ options }, onSelect] = showNativeSheet.mock.lastCall;
+  showNativeSheet.mockClear();
+  expect(options).toContain(label);
+  await act(async () => void onSelect(options.indexOf(label)));
+}
