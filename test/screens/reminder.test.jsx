@@ -1,0 +1,96 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { createAccountStorage } from "../../utils/accountStorage";
+import { addTestStamp, createTestDiary } from "../helpers/diary";
+import { pickDateTime } from "../helpers/pickDateTime";
+import { pressControl, renderApp } from "../helpers/renderApp";
+
+async function createDiaryWithReminder() {
+  const diary = await createTestDiary();
+  const accountStorage = createAccountStorage(diary.services.keyValueStorage, diary.user.id);
+  await accountStorage.setValue("reminder", { isEnabled: true, hour: 20, minute: 0 });
+  return diary;
+}
+
+function expectNextReminder({ notifications }, instant) {
+  return waitFor(() => expect(notifications.reminders[0]?.time).toBe(Date.parse(instant)));
+}
+
+test("is off by default", async () => {
+  const { services } = await createTestDiary();
+
+  renderApp(services, "/reminder");
+
+  expect(await screen.findByRole("switch", { name: "Remind me" })).not.toBeChecked();
+});
+
+test("schedules the reminder at the time that the user picks", async () => {
+  const { services } = await createTestDiary();
+  renderApp(services, "/reminder");
+
+  await pressControl("Remind me", "switch");
+  await pressControl(/^Time/);
+  await pickDateTime(new Date("2027-03-14T18:30:00"));
+
+  await expectNextReminder(services, "2027-03-14T18:30:00");
+});
+
+test("explains a denied permission", async () => {
+  const { services } = await createTestDiary();
+  services.notifications.isGranted = false;
+  renderApp(services, "/reminder");
+
+  await pressControl("Remind me", "switch");
+
+  expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+});
+
+test("points out a permission that was withdrawn later", async () => {
+  const { services } = await createDiaryWithReminder();
+  services.notifications.isGranted = false;
+
+  renderApp(services, "/reminder");
+
+  expect(await screen.findByRole("button", { name: "Allow notifications" })).toBeOnTheScreen();
+});
+
+test("skips today when it has a stamp", async () => {
+  const diary = await createDiaryWithReminder();
+  await addTestStamp(diary);
+
+  renderApp(diary.services, "/reminder");
+
+  await expectNextReminder(diary.services, "2027-03-15T20:00:00");
+});
+
+test("follows a time zone change", async () => {
+  const { services } = await createDiaryWithReminder();
+  renderApp(services, "/reminder");
+  await expectNextReminder(services, "2027-03-14T20:00:00Z");
+
+  setTimeZone("Asia/Tokyo");
+  await act(async () => services.appState.setState("active"));
+
+  await expectNextReminder(services, "2027-03-14T20:00:00+09:00");
+});
+
+test("opens Today when the reminder is tapped", async () => {
+  const { services } = await createDiaryWithReminder();
+  renderApp(services);
+  await pressControl("Walls", "tab");
+
+  await act(async () => services.notifications.tapNotification());
+
+  expect(await screen.findByRole("tab", { name: "Today", selected: true })).toBeOnTheScreen();
+});
+
+test("stops at sign-out", async () => {
+  const { services } = await createDiaryWithReminder();
+  renderApp(services, "/settings");
+  await expectNextReminder(services, "2027-03-14T20:00:00");
+
+  await pressControl("Sign out");
+  await screen.findByRole("heading", { name: /Sign out/ });
+  await act(async () => screen.getAllByRole("button", { name: "Sign out" }).at(-1).props.onClick());
+
+  await waitFor(() => expect(services.notifications.reminders).toEqual([]));
+});
