@@ -1,6 +1,6 @@
-import { router } from "expo-router";
 import { useEffect } from "react";
 import { useServices } from "../contexts/ServicesContext";
+import { navigateToTab } from "../utils/navigation";
 
 /** Opens Today when a reminder is tapped, and cancels reminders while nobody is signed in. */
 export function useReminderLifecycle(sessionStatus) {
@@ -8,7 +8,7 @@ export function useReminderLifecycle(sessionStatus) {
 
   useEffect(() => {
     if (sessionStatus === "signedIn") {
-      return notifications.subscribeToTaps(() => router.dismissTo("/"));
+      return notifications.subscribeToTaps(() => navigateToTab("/"));
     }
     if (sessionStatus !== "loading") {
       notifications.scheduleReminders([]);

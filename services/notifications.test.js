@@ -1,15 +1,15 @@
-import * as Notifications from "expo-notifications";
+import { getAllScheduledNotificationsAsync } from "expo-notifications";
 import { Platform } from "react-native";
 import { notifications } from "./notifications";
 
 jest.mock("expo-notifications", () => {
   const scheduledRequests = [];
   return {
-    scheduledRequests,
     AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { CALENDAR: "calendar", DATE: "date" },
     cancelAllScheduledNotificationsAsync: async () => scheduledRequests.splice(0),
     dismissAllNotificationsAsync: jest.fn(),
+    getAllScheduledNotificationsAsync: async () => scheduledRequests,
     requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
     scheduleNotificationAsync: async (request) => scheduledRequests.push(request),
     setNotificationChannelAsync: jest.fn()
@@ -28,7 +28,7 @@ test("schedules with the trigger type that the platform supports", async () => {
 
   await notifications.scheduleReminders([buildReminder("Title")]);
 
-  expect(Notifications.scheduledRequests).toEqual([
+  expect(await getAllScheduledNotificationsAsync()).toEqual([
     { content: { title: "Title", body: "Body" }, trigger: expectedTrigger }
   ]);
 });
@@ -39,7 +39,8 @@ test("keeps only the later of two overlapping schedules", async () => {
     notifications.scheduleReminders([buildReminder("Later")])
   ]);
 
-  expect(Notifications.scheduledRequests.map(({ content }) => content.title)).toEqual(["Later"]);
+  const requests = await getAllScheduledNotificationsAsync();
+  expect(requests.map(({ content }) => content.title)).toEqual(["Later"]);
 });
 
 test("reports a denied permission", async () => {

@@ -8,3 +8,12 @@ export function navigateBack() {
     router.replace("/");
   }
 }
+
+/** Closes any pushed screens and shows the tab at `path`. */
+export function navigateToTab(path) {
+  if (router.canDismiss()) {
+    router.dismissTo(path);
+  } else {
+    router.navigate(path);
+  }
+}

@@ -36,6 +36,7 @@ test("database error", async ({ page, openApp }) => {
   await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
   // The browser's SQLite allows one tab, so a second tab cannot open the database.
   const secondPage = await page.context().newPage();
+  await secondPage.addInitScript(() => (globalThis.launchOptions = { hasDevMenu: false }));
   await relaunchApp(secondPage);
   await expect(secondPage.getByText("We couldn’t open your diary")).toBeVisible();
   await captureScreen(secondPage, "database-error");

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { ServicesProvider } from "../../contexts/ServicesContext";
 
@@ -17,5 +17,7 @@ export function relaunchApp(services, initialUrl) {
 
 /** Waits for the control with the accessible `name`, then presses it. */
 export async function pressControl(name, role = "button") {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // The handler's promise is not awaited, because it may wait for the answer to a dialog.
+  await act(async () => void fireEvent.press(control));
 }

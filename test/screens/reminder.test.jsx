@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { createAccountStorage } from "../../utils/accountStorage";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { pickDateTime } from "../helpers/pickDateTime";
@@ -90,7 +90,7 @@ test("stops at sign-out", async () => {
 
   await pressControl("Sign out");
   await screen.findByRole("heading", { name: /Sign out/ });
-  await act(async () => screen.getAllByRole("button", { name: "Sign out" }).at(-1).props.onClick());
+  await fireEventAsync.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
 
   await waitFor(() => expect(services.notifications.reminders).toEqual([]));
 });
