@@ -1,7 +1,7 @@
 use std::time::Duration;
 
 use anyhow::Context;
-use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::postgres::{PgConnectOptions, PgDatabaseError, PgPoolOptions, PgSeverity};
 use sqlx::{Connection, PgConnection, PgPool};
 
 const MAX_CONNECTION_COUNT: u32 = 10;
@@ -23,4 +23,15 @@ pub async fn connect_database(options: PgConnectOptions) -> anyhow::Result<PgPoo
         .max_connections(MAX_CONNECTION_COUNT)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .connect_lazy_with(options))
+}
+
+/// Returns true if PostgreSQL is unreachable or ended the connection, and false if a query failed.
+pub fn is_database_outage(error: &sqlx::Error) -> bool {
+    match error {
+        sqlx::Error::PoolTimedOut | sqlx::Error::Io(_) | sqlx::Error::Tls(_) => true,
+        sqlx::Error::Database(error) => error
+            .try_downcast_ref::<PgDatabaseError>()
+            .is_some_and(|error| error.severity() == PgSeverity::Fatal),
+        _ => false,
+    }
 }

@@ -3,6 +3,8 @@ use actix_web::{HttpResponse, ResponseError};
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::database::is_database_outage;
+
 /// The machine-readable cause of a failed request or a rejected record.
 #[derive(Clone, Copy, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -97,8 +99,10 @@ impl ApiError {
             Self::ImageTooLarge(_) => (Status::UNPROCESSABLE_ENTITY, Code::ImageTooLarge),
             Self::RateLimited { .. } => (Status::TOO_MANY_REQUESTS, Code::RateLimited),
             Self::EmailUnavailable(_) => (Status::SERVICE_UNAVAILABLE, Code::EmailUnavailable),
-            Self::Database(sqlx::Error::PoolTimedOut | sqlx::Error::Io(_))
-            | Self::MediaStore(_) => (Status::SERVICE_UNAVAILABLE, Code::ServiceUnavailable),
+            Self::Database(error) if is_database_outage(error) => {
+                (Status::SERVICE_UNAVAILABLE, Code::ServiceUnavailable)
+            }
+            Self::MediaStore(_) => (Status::SERVICE_UNAVAILABLE, Code::ServiceUnavailable),
             Self::Database(_) | Self::Internal(_) => {
                 (Status::INTERNAL_SERVER_ERROR, Code::InternalError)
             }

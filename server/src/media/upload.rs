@@ -3,7 +3,7 @@ use actix_multipart::form::tempfile::TempFile;
 use actix_multipart::form::text::Text;
 use actix_multipart::form::{MultipartForm, MultipartFormConfig};
 use actix_web::error::PayloadError;
-use actix_web::{ResponseError, post, web};
+use actix_web::{post, web};
 use anyhow::{Context, anyhow};
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
@@ -50,7 +50,6 @@ pub fn build_multipart_config() -> MultipartFormConfig {
     MultipartFormConfig::default()
         .total_limit(MAX_PHOTO_BYTES + MAX_TEXT_FIELD_BYTES)
         .memory_limit(MAX_TEXT_FIELD_BYTES)
-        .error_handler(|error, _| convert_multipart_error(error).into())
 }
 
 /// Stores the photo of a pushed stamp and sets the stamp's `photoRemoteKey`.
@@ -74,8 +73,10 @@ pub fn build_multipart_config() -> MultipartFormConfig {
 pub async fn upload_photo(
     state: web::Data<AppState>,
     session: Session,
-    MultipartForm(form): MultipartForm<UploadForm>,
+    // The extractor's error handler never sees Content-Type errors, so all errors are taken here.
+    form: actix_web::Result<MultipartForm<UploadForm>>,
 ) -> Result<web::Json<UploadResponse>, ApiError> {
+    let MultipartForm(form) = form.map_err(convert_multipart_error)?;
     if form.file.size > MAX_PHOTO_BYTES {
         return Err(PHOTO_TOO_LARGE);
     }
@@ -171,17 +172,17 @@ async fn commit_photo_key(
     Ok(())
 }
 
-fn convert_multipart_error(error: MultipartError) -> ApiError {
-    match error {
-        MultipartError::Payload(PayloadError::Overflow) => PHOTO_TOO_LARGE,
-        MultipartError::ContentTypeMissing
-        | MultipartError::ContentTypeParse
-        | MultipartError::ContentTypeIncompatible => {
-            ApiError::UnsupportedMediaType("Content-Type must be multipart/form-data")
-        }
-        error if error.status_code().is_server_error() => {
+fn convert_multipart_error(error: actix_web::Error) -> ApiError {
+    match error.as_error() {
+        Some(MultipartError::Payload(PayloadError::Overflow)) => PHOTO_TOO_LARGE,
+        Some(
+            MultipartError::ContentTypeMissing
+            | MultipartError::ContentTypeParse
+            | MultipartError::ContentTypeIncompatible,
+        ) => ApiError::UnsupportedMediaType("Content-Type must be multipart/form-data"),
+        _ if error.as_response_error().status_code().is_server_error() => {
             anyhow!("cannot write the upload to a temporary file: {error:?}").into()
         }
-        error => ApiError::InvalidRequest(error.to_string()),
+        _ => ApiError::InvalidRequest(error.to_string()),
     }
 }

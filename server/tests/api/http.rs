@@ -1,0 +1,97 @@
+use reqwest::Method;
+
+use crate::support::*;
+
+async fn send_preflight(app: &TestApp, origin: &str) -> Reply {
+    let request = app
+        .instance
+        .client
+        .build_request(Method::OPTIONS, "/sync/records");
+    let request = request
+        .header("Origin", origin)
+        .header("Access-Control-Request-Method", "PUT");
+    send_request(request.header("Access-Control-Request-Headers", "authorization")).await
+}
+
+#[tokio::test]
+async fn health_follows_the_database() {
+    let app = spawn_app().await;
+    let client = &app.instance.client;
+    client.get("/health").await.expect_status(200);
+
+    app.database.disconnect_clients().await;
+    client
+        .get("/health")
+        .await
+        .expect_error(503, "service_unavailable");
+    app.database.allow_connections(true).await;
+
+    client.get("/health").await.expect_status(200);
+}
+
+#[tokio::test]
+async fn database_outage_does_not_refuse_the_token() {
+    let (app, client) = spawn_signed_in_app().await;
+
+    app.database.disconnect_clients().await;
+
+    let message = client
+        .get("/account")
+        .await
+        .expect_error(503, "service_unavailable");
+    assert!(!message.contains("database"), "message: {message}");
+    client.open_socket().await.expect_close(1011).await;
+}
+
+#[tokio::test]
+async fn malformed_requests_get_json_errors() {
+    let (_app, client) = spawn_signed_in_app().await;
+    let plain_text = client
+        .build_request(Method::PUT, "/sync/records")
+        .body("{}");
+
+    send_request(plain_text)
+        .await
+        .expect_error(415, "unsupported_media_type");
+    client
+        .push_text("{")
+        .await
+        .expect_error(400, "invalid_request");
+    client
+        .push_text(*b"{\"records\":[\"\xFF\"]}")
+        .await
+        .expect_error(400, "invalid_request");
+    client
+        .get("/sync/events")
+        .await
+        .expect_error(400, "invalid_request");
+    client.get("/unknown").await.expect_error(404, "not_found");
+    client
+        .delete("/health")
+        .await
+        .expect_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn responses_are_not_cached() {
+    let (_app, client) = spawn_signed_in_app().await;
+    let photo_path = get_photo_path(&client.create_stamp_with_photo().await);
+
+    for path in ["/account", "/sync/records", &photo_path] {
+        assert_eq!(client.get(path).await.headers["Cache-Control"], "no-store");
+    }
+}
+
+#[tokio::test]
+async fn cors_allows_only_the_configured_origins() {
+    let app = spawn_app_with(&[("CORS_ALLOWED_ORIGINS", "http://localhost:8081/")]).await;
+
+    let allowed = send_preflight(&app, "http://localhost:8081").await;
+    let refused = send_preflight(&app, "http://localhost:9000").await;
+
+    assert_eq!(
+        allowed.headers["Access-Control-Allow-Origin"],
+        "http://localhost:8081"
+    );
+    assert!(!refused.headers.contains_key("Access-Control-Allow-Origin"));
+}

@@ -1,0 +1,26 @@
+//! Tests of the server over HTTP. Each test has its own PostgreSQL database, port, media directory
+//! and SMTP listener.
+
+#![allow(clippy::unwrap_used)]
+
+mod account;
+mod billing;
+mod commands;
+mod concurrency;
+mod events;
+mod http;
+mod isolation;
+mod jobs;
+mod login_code;
+mod media;
+mod oauth;
+mod pull;
+mod push;
+mod rate_limits;
+mod record_validation;
+mod restore;
+mod robustness;
+mod session;
+mod support;
+mod text_validation;
+mod upload_limits;
