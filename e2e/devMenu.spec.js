@@ -25,5 +25,5 @@ test("changes the entitlement that the app reads", async ({ page, openApp }) => 
   await applyDevChoice(page, "Trial");
   await relaunchApp(page, "/settings");
 
-  await expect(page.getByRole("button", { name: /Membership.*trial/i })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Free trial until/ })).toBeVisible();
 });

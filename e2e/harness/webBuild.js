@@ -6,18 +6,30 @@ const path = require("node:path");
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/dist");
 const FINGERPRINT_PATH = path.join(BUILD_DIRECTORY, "fingerprint.txt");
-const UNBUNDLED_PATH_PATTERN = /^(bench|docs|e2e|server|dev\/runner)\/|\.test\.jsx?$|\.md$/;
+const UNBUNDLED_PATH_PATTERNS = [
+  /^(android|bench|coverage|docs|e2e|ios|screenshots|server|test|test-results)$/,
+  /(^|\/)(\.[^/]+|dist|node_modules)$/,
+  /\.(test\.jsx?|md|log)$/
+];
+
+/** Returns the files under `directory`, relative to the repository root, that a bundle can include. */
+function listSourceFiles(directory) {
+  return fs
+    .readdirSync(path.join(ROOT_DIRECTORY, directory), { withFileTypes: true })
+    .flatMap((entry) => {
+      const entryPath = path.posix.join(directory, entry.name);
+      if (UNBUNDLED_PATH_PATTERNS.some((pattern) => pattern.test(entryPath))) {
+        return [];
+      }
+      return entry.isDirectory() ? listSourceFiles(entryPath) : [entryPath];
+    });
+}
 
 function calculateSourceFingerprint() {
-  const gitArguments = ["ls-files", "-z", "--cached", "--others", "--exclude-standard"];
-  const paths = execFileSync("git", gitArguments, { cwd: ROOT_DIRECTORY, encoding: "utf8" })
-    .split("\0")
-    .filter((file) => file && !UNBUNDLED_PATH_PATTERN.test(file))
-    .map((file) => path.join(ROOT_DIRECTORY, file))
-    .filter(fs.existsSync)
-    .sort();
   const hash = createHash("sha256");
-  paths.forEach((file) => hash.update(file).update(fs.readFileSync(file)));
+  for (const file of listSourceFiles(".")) {
+    hash.update(file).update(fs.readFileSync(path.join(ROOT_DIRECTORY, file)));
+  }
   return hash.digest("hex");
 }
 
