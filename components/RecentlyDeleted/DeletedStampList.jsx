@@ -23,7 +23,7 @@ export default function DeletedStampList({ stamps }) {
         )}
         ListHeaderComponent={
           <AppText variant="detail" color="textMuted" style={styles.explanation}>
-            {`Stamps stay here for ${RECENTLY_DELETED_DAYS} days. A restored stamp returns to its day, but not to walls or scrapbook pages.`}
+            {`Stamps stay here for ${RECENTLY_DELETED_DAYS} days. Restoring one doesn’t put it back on walls or pages.`}
           </AppText>
         }
         contentContainerStyle={styles.content}
