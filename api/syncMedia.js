@@ -17,6 +17,9 @@ async function runTransfer({ apiClient, signal }, path, startTransfer) {
   const abortTransfer = () => controller.abort();
   const timer = setTimeout(abortTransfer, TRANSFER_TIMEOUT_MS);
   signal.addEventListener("abort", abortTransfer);
+  if (signal.aborted) {
+    abortTransfer();
+  }
   let response;
   try {
     response = await startTransfer({
@@ -24,7 +27,10 @@ async function runTransfer({ apiClient, signal }, path, startTransfer) {
       headers: { Authorization: `Bearer ${apiClient.getToken()}` },
       signal: controller.signal
     });
-  } catch ({ message }) {
+  } catch ({ code, message }) {
+    if (code === "storage_full") {
+      throw new ApiError({ code, message });
+    }
     const isTimeout = controller.signal.aborted && !signal.aborted;
     throw new ApiError({ code: isTimeout ? "timeout" : "network_error", message });
   } finally {

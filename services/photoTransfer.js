@@ -4,8 +4,18 @@ import { photoStorage } from "./photoStorage";
 
 // The native download reports an HTTP error only in its message; Android adds the colon.
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
+// Downloads stop before the disk is full, so that a new stamp can still be saved.
+const MIN_FREE_BYTES = 100_000_000;
 
-function createEmptyDirectory(name) {
+function checkFreeSpace() {
+  const freeBytes = Paths.availableDiskSpace;
+  if (freeBytes < MIN_FREE_BYTES) {
+    const message = `free disk space must be at least ${MIN_FREE_BYTES} bytes, got ${freeBytes}`;
+    throw Object.assign(new Error(message), { code: "storage_full" });
+  }
+}
+
+function resetCacheDirectory(name) {
   const directory = new Directory(Paths.cache, name);
   if (directory.exists) {
     directory.delete();
@@ -38,8 +48,9 @@ export function createPhotoTransfer() {
 
     /** Returns { status, uri }. `uri` is a temporary file, which the caller moves or deletes. */
     async downloadFile({ url, headers, signal }) {
+      checkFreeSpace();
       // The first download discards the files of a process that was killed during a transfer.
-      downloadDirectory ??= createEmptyDirectory("downloads");
+      downloadDirectory ??= resetCacheDirectory("downloads");
       // The system may clear the cache at any time.
       downloadDirectory.create({ intermediates: true, idempotent: true });
       const { uri } = new File(downloadDirectory, `${randomUUID()}.jpg`);

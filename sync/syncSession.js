@@ -99,7 +99,8 @@ export function startSyncSession(dependencies, { networkState, updateStatus, ...
       onResult: updateStatus,
       onError: (error) => updateStatus({ phase: "failed", error })
     }),
-    liveUpdates.disconnect
+    liveUpdates.disconnect,
+    ...Object.values(runners).map((runner) => runner.cancelRetry)
   ];
   signal.addEventListener("abort", () => cleanups.forEach((cleanUp) => cleanUp()));
   syncNow();

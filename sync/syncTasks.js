@@ -49,6 +49,10 @@ export function createSyncRunners(
     // A conflict can have purged a stamp, and the pull can have cleared a photo's key.
     runners.localFiles.requestRun();
     runners.uploads.requestRun();
+    // The server is answering again, so a failed account request need not wait for its retry.
+    if (runners.account.getError()) {
+      runners.account.requestRun();
+    }
     if (rejection) {
       throw rejection;
     }

@@ -62,10 +62,9 @@ export function createTaskRunner({ task, canRun, signal, onChange }) {
     }
   }
 
-  signal.addEventListener("abort", cancelRetry);
-
   return {
     requestRun,
+    cancelRetry,
     /** Runs now, and starts the backoff again from its shortest delay. */
     restart() {
       failureCount = 0;

@@ -44,3 +44,16 @@ export function getStampRow({ database }, stampId) {
 export function getRecordStore({ services, user }) {
   return services.server.getAccount(user.authSubject).recordStore;
 }
+
+/** Has the effect of the server's 30-day job on one stamp in Recently deleted. */
+export function purgeOnServer(diary, stampId) {
+  const recordStore = getRecordStore(diary);
+  const stamp = recordStore.listRecords().find(({ id }) => id === stampId);
+  recordStore.pushRecords([{ ...stamp, data: null }]);
+}
+
+/** Returns "photos" and "thumbnails" for the files of `stampId` that are on the device. */
+export function listStoredVariants({ services }, stampId) {
+  const paths = [...services.photoStorage.files.keys()].filter((path) => path.includes(stampId));
+  return paths.map((path) => path.split("/").at(-2)).sort();
+}

@@ -49,6 +49,7 @@ export function createMemoryServer(clock) {
   let modes = { delayMs: 0, isOffline: false, isUnauthorized: false, isFailing: false };
 
   const findSession = (token) => (modes.isUnauthorized ? undefined : accounts.findSession(token));
+  const getRecordStore = (user) => accounts.getAccount(user.authSubject).recordStore;
 
   function routeRequest({ method, path, query = {}, authorization, json, upload }) {
     if (modes.isFailing) {
@@ -95,6 +96,8 @@ export function createMemoryServer(clock) {
     /** Returns { user, recordStore } or undefined, for assertions. */
     getAccount: accounts.getAccount,
     getSentCode: accounts.getSentCode,
+    countPhotos: (user) => getRecordStore(user).countPhotos(),
+    createBackup: (user) => getRecordStore(user).createBackup(),
 
     configure(changes) {
       modes = { ...modes, ...changes };

@@ -45,6 +45,7 @@ export function createTransportServices(transport, photoStorage) {
   }
 
   function sendTransfer(method, { url, headers, signal }, upload) {
+    signal.throwIfAborted();
     const path = url.slice(BASE_URL.length);
     const request = { method, path, authorization: headers.Authorization, upload };
     return limitRequest(transport.sendRequest(request), signal);
