@@ -55,6 +55,9 @@ export const PAPER_COLORS = {
   photoPlaceholderEnd: "#F3E7E9"
 };
 
+/** The cloth of scrapbook covers, in both themes. Each is dark enough for a paper-colored title. */
+export const COVER_COLORS = ["#8F4A55", "#4F6455", "#465672", "#9A5636", "#66496A", "#3F6266"];
+
 export const FONTS = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",
@@ -86,6 +89,7 @@ export const RADII = { card: 30, band: 20, input: 20, chip: 18, button: 14 };
 export const GUTTERS = { card: 20, text: 30 };
 export const SHADOWS = {
   card: "0 2px 6px rgba(61, 36, 32, 0.12)",
+  lifted: "0 10px 16px rgba(61, 36, 32, 0.45)",
   floating: "0 6px 20px rgba(61, 36, 32, 0.22)"
 };
 

@@ -25,6 +25,7 @@ export function DialogProvider({ children }) {
       });
     }
     return {
+      openDialog,
       requestConfirmation: (props) => openDialog(ConfirmationDialog, props, false),
       requestText: (props) => openDialog(TextPromptSheet, props, null)
     };
@@ -41,7 +42,8 @@ export function DialogProvider({ children }) {
 /**
  * Returns `requestConfirmation(props)`, which resolves to a boolean, and `requestText(props)`,
  * which resolves to the text or null; see ConfirmationDialog and TextPromptSheet for the props.
- * Both resolve after the dialog has closed, because iOS presents only one modal at a time.
+ * `openDialog(Component, props, cancelResult)` does the same for any component with `onClosed`.
+ * All resolve after the dialog has closed, because iOS presents only one modal at a time.
  */
 export function useDialogs() {
   return useContext(DialogContext);

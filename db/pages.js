@@ -1,4 +1,11 @@
-import { getElementSize, PAGE_CANVAS, PAGE_STAMP_RATIO } from "../utils/canvasGeometry";
+import {
+  clampNumber,
+  estimateTextHeight,
+  PAGE_CANVAS,
+  PAGE_SIGNATURE_RATIO,
+  PAGE_STAMP_RATIO,
+  PAGE_TEXT_RATIOS
+} from "../utils/canvasGeometry";
 import { buildNewStampPoses, findOpenPoses } from "../utils/canvasLayout";
 import { attachStamps, calculateFrontZ } from "./canvasElements";
 import { listLiveRecords } from "./localWrites";
@@ -6,6 +13,8 @@ import { buildCreateEdit, buildDeleteEdit, buildUpdateEdit, writeEdits } from ".
 
 // Text and signatures are tilted by this fraction of a stamp's tilt, so that they read easily.
 const WRITING_TILT_RATIO = 0.25;
+// This many stamps fit on a page at scale 1.
+const FULL_SIZE_STAMP_COUNT = 3;
 
 /** Returns the ids of the scrapbook's pages in reading order. */
 export async function listPageIds(reader, scrapbookId) {
@@ -97,7 +106,8 @@ function addElements(database, pageId, contents, buildPoses) {
 
 /** Adds the stamps in the emptiest areas of the page, smaller when many are added at once. */
 export function addStampsToPage(database, pageId, stampIds) {
-  const scale = Math.max(PAGE_CANVAS.minScale, Math.min(1, Math.sqrt(3 / stampIds.length)));
+  const fittingScale = Math.sqrt(FULL_SIZE_STAMP_COUNT / stampIds.length);
+  const scale = clampNumber(fittingScale, PAGE_CANVAS.minScale, 1);
   const area = { aspectRatio: PAGE_CANVAS.aspectRatio, side: PAGE_STAMP_RATIO * scale };
   const contents = stampIds.map((stampId) => ({ kind: "stamp", stampId, scale }));
   return addElements(database, pageId, contents, (elements) =>
@@ -105,8 +115,8 @@ export function addStampsToPage(database, pageId, stampIds) {
   );
 }
 
-function addWriting(database, pageId, content) {
-  const area = { aspectRatio: PAGE_CANVAS.aspectRatio, side: getElementSize(content.kind).width };
+function addWriting(database, pageId, content, side) {
+  const area = { aspectRatio: PAGE_CANVAS.aspectRatio, side };
   return addElements(database, pageId, [{ ...content, scale: 1 }], (elements) =>
     findOpenPoses(1, elements, area, Math.random).map((pose) => ({
       ...pose,
@@ -116,9 +126,10 @@ function addWriting(database, pageId, content) {
 }
 
 export function addTextToPage(database, pageId, text) {
-  return addWriting(database, pageId, { kind: "text", text });
+  const side = Math.max(PAGE_TEXT_RATIOS.maxWidth, estimateTextHeight(text));
+  return addWriting(database, pageId, { kind: "text", text }, side);
 }
 
 export function addSignatureToPage(database, pageId) {
-  return addWriting(database, pageId, { kind: "signature" });
+  return addWriting(database, pageId, { kind: "signature" }, PAGE_SIGNATURE_RATIO);
 }

@@ -60,20 +60,32 @@ export function renameWall(database, wallId, name) {
   return writeEdits(database, () => [buildUpdateEdit("wall", wallId, { name })]);
 }
 
+function buildAddEdits(database, wallId, items, stampIds) {
+  const area = getWallArea(items.length + stampIds.length);
+  const poses = buildNewStampPoses(stampIds.length, items, area, Math.random);
+  return stampIds.map((stampId, index) =>
+    buildCreateEdit("wallItem", database.createId(), {
+      wallId,
+      stampId,
+      ...poses[index],
+      z: calculateFrontZ(items, index)
+    })
+  );
+}
+
 /** Adds the stamps in front of the other items, in the emptiest areas of the wall. */
 export function addStampsToWall(database, wallId, stampIds) {
+  return writeEdits(database, async (transaction) =>
+    buildAddEdits(database, wallId, await listWallItems(transaction, wallId), stampIds)
+  );
+}
+
+/** Adds the stamp unless the wall already shows it. */
+export function putStampOnWall(database, wallId, stampId) {
   return writeEdits(database, async (transaction) => {
     const items = await listWallItems(transaction, wallId);
-    const area = getWallArea(items.length + stampIds.length);
-    const poses = buildNewStampPoses(stampIds.length, items, area, Math.random);
-    return stampIds.map((stampId, index) =>
-      buildCreateEdit("wallItem", database.createId(), {
-        wallId,
-        stampId,
-        ...poses[index],
-        z: calculateFrontZ(items, index)
-      })
-    );
+    const isPlaced = items.some((item) => item.stampId === stampId);
+    return isPlaced ? [] : buildAddEdits(database, wallId, items, [stampId]);
   });
 }
 

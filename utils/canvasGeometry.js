@@ -28,6 +28,7 @@ export const PAGE_SIGNATURE_RATIO = 0.38;
 /** Page text is centered, in the serif font and the postmark color, and wraps at `maxWidth`. */
 export const PAGE_TEXT_RATIOS = { fontSize: 0.054, lineHeight: 0.072, maxWidth: 0.5 };
 
+const CHARACTERS_PER_LINE = 15;
 const MAX_WALL_STAMP_RATIO = 0.34;
 // The largest fraction of a wall's area that its stamps cover together.
 const MAX_WALL_COVERAGE = 0.68;
@@ -50,6 +51,14 @@ export function getElementSize(kind, stampRatio) {
       height: PAGE_SIGNATURE_RATIO / SIGNATURE_ASPECT_RATIO
     }
   }[kind];
+}
+
+/** Returns roughly how tall `text` is on a page, for positioning it before it is laid out. */
+export function estimateTextHeight(text) {
+  const lineCount = text
+    .split("\n")
+    .reduce((count, line) => count + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)), 0);
+  return lineCount * PAGE_TEXT_RATIOS.lineHeight;
 }
 
 export function clampNumber(value, min, max) {

@@ -1,19 +1,26 @@
 // Chooses positions for elements. Distances are fractions of the canvas width, and `getRandom`
 // returns a number from 0 (inclusive) to 1 (exclusive).
+import { clampNumber } from "./canvasGeometry";
 
-const MAX_TILT_DEG = 14;
+const MIN_TILT_DEG = 3;
+const MAX_TILT_DEG = 16;
 // The distance from an element's center to the canvas edge, as a fraction of the element's side.
-const EDGE_CLEARANCE_RATIO = 0.64;
+const EDGE_CLEARANCE_RATIO = 0.68;
 // Scattered stamps move off their grid position by up to this fraction of their side.
 const JITTER_RATIO = 0.1;
-const CANDIDATES_PER_AXIS = 25;
+// Every second column is lowered by this fraction of the side, so that no rows form.
+const STAGGER_RATIO = 0.5;
+// Favors an extra column, because the stagger takes height from each one.
+const COLUMN_COUNT_BIAS = 0.2;
+const CANDIDATES_PER_AXIS = 49;
 
 function getSignedRandom(getRandom) {
   return 2 * getRandom() - 1;
 }
 
 function buildTiltedPose(x, y, aspectRatio, getRandom) {
-  return { x, y: y * aspectRatio, rotationDeg: MAX_TILT_DEG * getSignedRandom(getRandom) };
+  const tiltDeg = MIN_TILT_DEG + (MAX_TILT_DEG - MIN_TILT_DEG) * getRandom();
+  return { x, y: y * aspectRatio, rotationDeg: getRandom() < 0.5 ? -tiltDeg : tiltDeg };
 }
 
 function shuffleArray(values, getRandom) {
@@ -25,7 +32,7 @@ function shuffleArray(values, getRandom) {
 
 /** Returns `count` coordinates that are evenly spaced along `length`, `clearance` from its ends. */
 function distributeEvenly(count, length, clearance) {
-  const margin = Math.max(clearance, length / count / 2);
+  const margin = clampNumber(clearance, length / count / 2, length / 2);
   const step = count > 1 ? (length - 2 * margin) / (count - 1) : 0;
   return Array.from({ length: count }, (_, index) => margin + index * step);
 }
@@ -34,14 +41,16 @@ function distributeEvenly(count, length, clearance) {
 export function buildScatteredPoses(count, { aspectRatio, side }, getRandom) {
   const jitter = side * JITTER_RATIO;
   const clearance = side * EDGE_CLEARANCE_RATIO;
-  const rowCount = Math.min(count, Math.round(Math.sqrt(count / aspectRatio)));
-  const poses = distributeEvenly(rowCount, 1 / aspectRatio, clearance).flatMap((y, rowIndex) => {
-    const countBeforeRow = Math.round((count * rowIndex) / rowCount);
-    const columnCount = Math.round((count * (rowIndex + 1)) / rowCount) - countBeforeRow;
-    return distributeEvenly(columnCount, 1, clearance).map((x) =>
+  const stagger = count > 1 ? side * STAGGER_RATIO : 0;
+  const idealColumnCount = Math.sqrt(count * aspectRatio) + COLUMN_COUNT_BIAS;
+  const columnCount = Math.min(count, Math.max(2, Math.round(idealColumnCount)));
+  const poses = distributeEvenly(columnCount, 1, clearance).flatMap((x, columnIndex) => {
+    const countBeforeColumn = Math.round((count * columnIndex) / columnCount);
+    const rowCount = Math.round((count * (columnIndex + 1)) / columnCount) - countBeforeColumn;
+    return distributeEvenly(rowCount, 1 / aspectRatio - stagger, clearance).map((y) =>
       buildTiltedPose(
         x + jitter * getSignedRandom(getRandom),
-        y + jitter * getSignedRandom(getRandom),
+        y + jitter * getSignedRandom(getRandom) + (columnIndex % 2) * stagger,
         aspectRatio,
         getRandom
       )

@@ -1,6 +1,18 @@
-import Screen from "../../components/common/Screen";
-import TitleHeader from "../../components/Header/TitleHeader";
+import BookOpenIcon from "lucide-react-native/icons/book-open";
+import GalleryScreen from "../../components/Gallery/GalleryScreen";
+import ScrapbookCard from "../../components/Scrapbook/ScrapbookCard";
+import { listScrapbooks } from "../../db/scrapbooks";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 
 export default function ScrapbookListScreen() {
-  return <Screen isTab header={<TitleHeader title="Scrapbooks" />} />;
+  return (
+    <GalleryScreen
+      type="scrapbook"
+      title="Scrapbooks"
+      records={useLiveQuery(listScrapbooks)}
+      card={ScrapbookCard}
+      icon={BookOpenIcon}
+      emptyMessage="Tell a story page by page, with stamps, a few words and your mark."
+    />
+  );
 }

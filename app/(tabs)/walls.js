@@ -1,6 +1,18 @@
-import Screen from "../../components/common/Screen";
-import TitleHeader from "../../components/Header/TitleHeader";
+import PinIcon from "lucide-react-native/icons/pin";
+import GalleryScreen from "../../components/Gallery/GalleryScreen";
+import WallCard from "../../components/Wall/WallCard";
+import { listWalls } from "../../db/walls";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
 
 export default function WallListScreen() {
-  return <Screen isTab header={<TitleHeader title="Walls" />} />;
+  return (
+    <GalleryScreen
+      type="wall"
+      title="Walls"
+      records={useLiveQuery(listWalls)}
+      card={WallCard}
+      icon={PinIcon}
+      emptyMessage="Pin up your favorite stamps and arrange them however you like."
+    />
+  );
 }

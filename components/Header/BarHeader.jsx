@@ -1,21 +1,26 @@
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import XIcon from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
+import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { navigateBack } from "../../utils/navigation";
 import AppText from "../common/AppText";
 import IconAction from "../common/IconAction";
 import HeaderFrame from "./HeaderFrame";
 
-/** The header of a pushed screen: Back (or Close), a centered title, and `children` as actions. */
+/**
+ * The header of a pushed screen: Back (or Close), a centered title, and `children` as actions.
+ * `sideWidth` is reserved on each side of the title.
+ */
 export default function BarHeader({
   title,
   isCloseButton = false,
   onBack = navigateBack,
+  sideWidth = 2 * MIN_TARGET_SIZE,
   children
 }) {
   return (
     <HeaderFrame>
-      <View style={styles.side}>
+      <View style={[styles.side, { flexBasis: sideWidth }]}>
         <IconAction
           icon={isCloseButton ? XIcon : ChevronLeftIcon}
           label={isCloseButton ? "Close" : "Back"}
@@ -27,13 +32,13 @@ export default function BarHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      <View style={[styles.side, styles.actions, { flexBasis: sideWidth }]}>{children}</View>
     </HeaderFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  side: { flexGrow: 1, flexShrink: 0, flexBasis: 88, flexDirection: "row" },
+  side: { flexGrow: 1, flexShrink: 0, flexDirection: "row" },
   actions: { justifyContent: "flex-end" },
   title: { flexShrink: 1, textAlign: "center" }
 });

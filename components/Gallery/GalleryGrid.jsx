@@ -1,0 +1,43 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { GUTTERS } from "../../constants/theme";
+import { useSyncStatus } from "../../contexts/SyncContext";
+import { useContentWidth } from "../../hooks/useContentWidth";
+import LoadingState from "../common/LoadingState";
+import FirstSyncState from "../Sync/FirstSyncState";
+
+const COLUMN_GAP = 16;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 540;
+const LIST_PADDING = GUTTERS.card - COLUMN_GAP / 2;
+// A new card belongs on screen, not above the scroll position.
+const SCROLL_ANCHORING = { disabled: true };
+
+/** Walls or scrapbooks in columns. `records` is undefined while they load. */
+export default function GalleryGrid({ records, renderCard, emptyState }) {
+  const isFirstSync = useSyncStatus((status) => status.isFirstSync);
+  const contentWidth = useContentWidth();
+  const columnCount = contentWidth >= MIN_WIDTH_FOR_THREE_COLUMNS ? 3 : 2;
+  const cardWidth = (contentWidth - 2 * LIST_PADDING) / columnCount - COLUMN_GAP;
+
+  if (!records) {
+    return <LoadingState />;
+  }
+  if (records.length === 0) {
+    return isFirstSync ? <FirstSyncState /> : emptyState;
+  }
+  return (
+    <FlashList
+      data={records}
+      numColumns={columnCount}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, cardWidth)}</View>}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: LIST_PADDING, paddingTop: 6 },
+  cell: { flexGrow: 1, paddingHorizontal: COLUMN_GAP / 2, paddingBottom: COLUMN_GAP }
+});

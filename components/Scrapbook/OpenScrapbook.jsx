@@ -1,0 +1,59 @@
+import BookOpenIcon from "lucide-react-native/icons/book-open";
+import EllipsisIcon from "lucide-react-native/icons/ellipsis";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { MIN_TARGET_SIZE } from "../../constants/theme";
+import { useActionMenu } from "../../hooks/useActionMenu";
+import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
+import { useGalleryActions } from "../../hooks/useGalleryActions";
+import { useScrapbookPages } from "../../hooks/useScrapbookPages";
+import { navigateBack } from "../../utils/navigation";
+import ActionButton from "../common/ActionButton";
+import EmptyState from "../common/EmptyState";
+import IconAction from "../common/IconAction";
+import Screen from "../common/Screen";
+import BarHeader from "../Header/BarHeader";
+import PageEditor from "./PageEditor";
+
+export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
+  const showActionMenu = useActionMenu();
+  const { buildMenuActions } = useGalleryActions("scrapbook");
+  const pages = useScrapbookPages(id, pageIds);
+  const hasPages = pageIds.length > 0;
+  useDisabledBackSwipe();
+
+  function showMenu() {
+    const [renameAction, deleteAction] = buildMenuActions(id, title, {
+      runEdit: pages.runEdit,
+      onDeleted: navigateBack
+    });
+    const actions = hasPages
+      ? [
+          renameAction,
+          { label: "Delete page", isDestructive: true, onPress: pages.requestPageDeletion },
+          deleteAction
+        ]
+      : [renameAction, deleteAction];
+    showActionMenu({ title, actions });
+  }
+
+  const header = (
+    <BarHeader title={title} sideWidth={MIN_TARGET_SIZE}>
+      <IconAction icon={EllipsisIcon} label="Scrapbook options" onPress={showMenu} />
+    </BarHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      {hasPages ? (
+        <PageEditor pages={pages} />
+      ) : (
+        <EmptyState icon={BookOpenIcon} title="No pages yet" message="Every book starts with one.">
+          <ActionButton label="Add page" icon={PlusIcon} onPress={pages.appendPage} />
+          {pages.canUndo && (
+            <ActionButton label="Undo" variant="secondary" onPress={pages.undoEdit} />
+          )}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

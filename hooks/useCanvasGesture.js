@@ -1,0 +1,96 @@
+import * as Haptics from "expo-haptics";
+import { useEffect, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { useDatabase } from "../contexts/DatabaseContext";
+import {
+  addTouch,
+  getGesturePose,
+  IDLE_GESTURE,
+  moveTouches,
+  removeTouch
+} from "../utils/canvasGesture";
+
+function mapPosesById(elements) {
+  return Object.fromEntries(
+    elements.map(({ id, x, y, rotationDeg, scale }) => [id, { x, y, rotationDeg, scale }])
+  );
+}
+
+function playLiftHaptic() {
+  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
+
+/**
+ * Tracks the touches on a canvas on the UI thread. Live queries are paused from the first touch
+ * until `onGestureEnd(gesture, pose)` resolves, so nothing renders meanwhile. If it resolves to
+ * false, the element returns to its stored pose.
+ *
+ * Returns the gesture for a GestureDetector, and the `motion` that `useElementMotion` displays.
+ */
+export function useCanvasGesture(elements, scene, onGestureEnd) {
+  const database = useDatabase();
+  const poses = useSharedValue(mapPosesById(elements));
+  const gesture = useSharedValue(IDLE_GESTURE);
+  const [resumeCallbacks] = useState(() => []);
+
+  useEffect(() => poses.set(mapPosesById(elements)), [poses, elements]);
+  useEffect(() => () => resumeCallbacks.splice(0).forEach((resume) => resume()), [resumeCallbacks]);
+
+  function pauseQueries() {
+    resumeCallbacks.push(database.pauseNotifications());
+  }
+
+  async function finishGesture(finalGesture, pose) {
+    const pendingCallbacks = resumeCallbacks.splice(0);
+    const isSaved = await onGestureEnd(finalGesture, pose);
+    if (isSaved === false) {
+      poses.set(mapPosesById(elements));
+    }
+    pendingCallbacks.forEach((resume) => resume());
+  }
+
+  // One recognizer on the whole canvas: Android delivers no touch outside a parent's bounds, and
+  // ends its rotation and pinch recognizers for good when the second finger lifts.
+  const recognizer = Gesture.Pan()
+    .withTestId("canvas")
+    .minDistance(0)
+    .onTouchesDown(({ changedTouches }) => {
+      "worklet";
+      if (gesture.get().pointers.length === 0) {
+        scheduleOnRN(pauseQueries);
+      }
+      for (const touch of changedTouches) {
+        gesture.set(addTouch(gesture.get(), touch, scene, poses.get()));
+      }
+    })
+    .onTouchesMove(({ changedTouches }) => {
+      "worklet";
+      const previousGesture = gesture.get();
+      const nextGesture = moveTouches(previousGesture, changedTouches, scene);
+      gesture.set(nextGesture);
+      if (!previousGesture.hasMoved && getGesturePose(nextGesture, scene)) {
+        scheduleOnRN(playLiftHaptic);
+      }
+    })
+    .onTouchesUp(({ changedTouches }) => {
+      "worklet";
+      for (const touch of changedTouches) {
+        gesture.set(removeTouch(gesture.get(), touch));
+      }
+    })
+    // Runs after a tap and after a cancellation too, which keeps the pose reached so far.
+    .onFinalize(() => {
+      "worklet";
+      const finalGesture = gesture.get();
+      const pose = getGesturePose(finalGesture, scene);
+      if (pose) {
+        poses.set({ ...poses.get(), [finalGesture.target.id]: pose });
+      }
+      gesture.set(IDLE_GESTURE);
+      scheduleOnRN(finishGesture, finalGesture, pose);
+    });
+
+  return { recognizer, motion: { poses, gesture } };
+}
