@@ -17,6 +17,7 @@ export const LIGHT_COLORS = {
   outline: "#BFA9A2",
   danger: "#B3261E",
   onDanger: "#FFFFFF",
+  viewerScrim: "rgba(54, 37, 34, 0.93)",
   scrim: "rgba(38, 27, 23, 0.72)"
 };
 
@@ -37,6 +38,7 @@ export const DARK_COLORS = {
   outline: "#6E5D57",
   danger: "#FFB4AB",
   onDanger: "#4A0D08",
+  viewerScrim: "rgba(10, 7, 6, 0.93)",
   scrim: "rgba(10, 7, 6, 0.8)"
 };
 

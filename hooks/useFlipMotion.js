@@ -11,7 +11,7 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-const FLIP_TIMING = { duration: 480, easing: Easing.inOut(Easing.cubic) };
+const FLIP_TIMING = { duration: 440, easing: Easing.inOut(Easing.cubic) };
 const FADE_TIMING = { duration: 160, reduceMotion: ReduceMotion.Never };
 const PERSPECTIVE = 1200;
 

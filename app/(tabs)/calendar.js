@@ -10,7 +10,9 @@ import IconAction from "../../components/common/IconAction";
 import Screen from "../../components/common/Screen";
 import SwipeArea from "../../components/common/SwipeArea";
 import TitleHeader from "../../components/Header/TitleHeader";
+import FirstSyncState from "../../components/Sync/FirstSyncState";
 import { MIN_DAY_DATE } from "../../constants/limits";
+import { useSyncStatus } from "../../contexts/SyncContext";
 import { getLastDayDate } from "../../db/stampQueries";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
@@ -21,6 +23,7 @@ const FIRST_YEAR = getYearOfDate(MIN_DAY_DATE);
 export default function CalendarScreen() {
   const today = useToday();
   const lastDayDate = useLiveQuery(getLastDayDate);
+  const isFirstSync = useSyncStatus((status) => status.isFirstSync);
   // Null follows the current year, so that the screen moves on at New Year.
   const [chosenYear, setChosenYear] = useState(null);
   const currentYear = getYearOfDate(today);
@@ -39,6 +42,13 @@ export default function CalendarScreen() {
       <IconAction icon={SearchIcon} label="Search" onPress={() => router.push("/search")} />
     </TitleHeader>
   );
+  if (isFirstSync && !lastDayDate) {
+    return (
+      <Screen isTab header={header}>
+        {lastDayDate === null && <FirstSyncState />}
+      </Screen>
+    );
+  }
   return (
     <Screen isTab header={header}>
       <YearStepper year={year} firstYear={FIRST_YEAR} lastYear={lastYear} onChange={changeYear} />

@@ -1,5 +1,6 @@
 import CheckIcon from "lucide-react-native/icons/check";
 import { StyleSheet, View } from "react-native";
+import { PAPER_COLORS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
 /** The check circle on the top left corner of a selectable stamp. */
@@ -7,7 +8,7 @@ export default function SelectionMark({ isSelected }) {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.onPrimary }
-    : { backgroundColor: colors.surface, borderColor: colors.textMuted };
+    : { backgroundColor: PAPER_COLORS.stamp, borderColor: PAPER_COLORS.inkMuted };
   return (
     <View style={[styles.mark, colorStyle]}>
       {isSelected && <CheckIcon size={15} strokeWidth={3} color={colors.onPrimary} />}

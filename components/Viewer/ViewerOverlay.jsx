@@ -30,7 +30,7 @@ export default function ViewerOverlay({ stamps, sourceFrame, onClosed }) {
   const index = stamps.indexOf(stamp);
   const motion = useFlipMotion({ sourceFrame, cardFrame, onClosed });
   const size = Math.min(
-    width - 2 * GUTTERS.card - 4,
+    width - 2 * GUTTERS.text,
     height - insets.top - insets.bottom - CONTROLS_HEIGHT,
     MAX_CARD_SIZE
   );
@@ -46,12 +46,13 @@ export default function ViewerOverlay({ stamps, sourceFrame, onClosed }) {
   return (
     <View
       role="dialog"
-      aria-modal
       aria-label="Stamp"
       onAccessibilityEscape={motion.closeCard}
       style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <Animated.View style={[styles.scrim, { backgroundColor: colors.scrim }, motion.fadeStyle]}>
+      <Animated.View
+        style={[styles.scrim, { backgroundColor: colors.viewerScrim }, motion.fadeStyle]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
