@@ -8,7 +8,7 @@ import { useServices } from "../contexts/ServicesContext";
 import { useSession } from "../contexts/SessionContext";
 import { useToast } from "../contexts/ToastContext";
 import { countStampsByDay } from "../db/dayQueries";
-import { formatDayDate, toDayDate } from "../utils/dates";
+import { formatDayDate, getCurrentDayDate } from "../utils/dates";
 import { registerDraft } from "../utils/stampDrafts";
 import { formatCount } from "../utils/text";
 import { useActionMenu } from "./useActionMenu";
@@ -38,7 +38,8 @@ export function useAdditionalStampConfirmation() {
     if (stampCount === 0) {
       return true;
     }
-    const dayName = dayDate === toDayDate(clock.now()) ? "Today" : formatDayDate(dayDate, "d MMMM");
+    const dayName =
+      dayDate === getCurrentDayDate(clock) ? "Today" : formatDayDate(dayDate, "d MMMM");
     const countText = stampCount === 1 ? "a stamp" : formatCount(stampCount, "stamp");
     return requestConfirmation({
       icon: StampIcon,

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { useServices } from "../contexts/ServicesContext";
-import { toDayDate } from "../utils/dates";
+import { getCurrentDayDate } from "../utils/dates";
 
 // React Native has no event for midnight or for a time zone change, so the date is polled.
 const POLL_INTERVAL_MS = 10_000;
@@ -19,5 +19,5 @@ export function useToday() {
     },
     [appState]
   );
-  return useSyncExternalStore(subscribe, () => toDayDate(clock.now()));
+  return useSyncExternalStore(subscribe, () => getCurrentDayDate(clock));
 }

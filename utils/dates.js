@@ -9,6 +9,16 @@ export function toDayDate(instant) {
   return lightFormat(instant, "yyyy-MM-dd");
 }
 
+/**
+ * Returns today's dayDate in the device's current time zone. Hermes keeps the UTC offset that it read
+ * at launch for Date's local getters, but its locale formatting asks the system on each call.
+ */
+export function getCurrentDayDate(clock) {
+  const options = { year: "numeric", month: "2-digit", day: "2-digit" };
+  const [month, day, year] = new Date(clock.now()).toLocaleDateString("en-US", options).split("/");
+  return `${year}-${month}-${day}`;
+}
+
 /** Returns the start of `dayDate` in local time; `new Date(dayDate)` would parse it as UTC. */
 export function parseDayDate(dayDate) {
   return parseISO(dayDate);

@@ -1,6 +1,87 @@
+import { useLocalSearchParams, useScrollToTop } from "expo-router";
+import { useEffect, useRef } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import LoadingState from "../../components/common/LoadingState";
 import Screen from "../../components/common/Screen";
-import TitleHeader from "../../components/Header/TitleHeader";
+import EmptyDayCard from "../../components/Today/EmptyDayCard";
+import FilledDayCard from "../../components/Today/FilledDayCard";
+import OnThisDay from "../../components/Today/OnThisDay";
+import PhotoSourceButtons from "../../components/Today/PhotoSourceButtons";
+import ReadOnlyNotice from "../../components/Today/ReadOnlyNotice";
+import RecentDays from "../../components/Today/RecentDays";
+import TodayHeader from "../../components/Today/TodayHeader";
+import { GUTTERS } from "../../constants/theme";
+import { useEntitlement } from "../../contexts/EntitlementContext";
+import { listStampsByDays } from "../../db/stampQueries";
+import { useContentWidth } from "../../hooks/useContentWidth";
+import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { usePendingPhotoRecovery, useStampCreation } from "../../hooks/useStampCreation";
+import { useToday } from "../../hooks/useToday";
+import { addDaysToDayDate } from "../../utils/dates";
+
+const RECENT_DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
 export default function TodayScreen() {
-  return <Screen isTab header={<TitleHeader title="Today" />} />;
+  const { savedStampId } = useLocalSearchParams();
+  const { isEntitled } = useEntitlement();
+  const today = useToday();
+  const makeStamp = useStampCreation();
+  const scrollRef = useRef(null);
+  const recentDayDates = RECENT_DAY_OFFSETS.map((offset) => addDaysToDayDate(today, offset));
+  const recentStamps = useLiveQuery(listStampsByDays, recentDayDates[0], today);
+  const todayStamps = recentStamps?.filter((stamp) => stamp.dayDate === today);
+  const { height } = useWindowDimensions();
+  const stampSize = Math.round(Math.min(useContentWidth() * 0.66, height * 0.31));
+
+  usePendingPhotoRecovery();
+  useScrollToTop(scrollRef);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [savedStampId]);
+
+  return (
+    <Screen isTab header={<TodayHeader today={today} />}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        {todayStamps ? (
+          <>
+            <View style={styles.day}>
+              {todayStamps.length > 0 ? (
+                <FilledDayCard
+                  key={savedStampId}
+                  stamps={todayStamps}
+                  savedStampId={savedStampId}
+                  stampSize={stampSize}
+                />
+              ) : (
+                <EmptyDayCard
+                  today={today}
+                  stampSize={stampSize}
+                  onPress={() => makeStamp({ dayDate: today })}
+                />
+              )}
+              <PhotoSourceButtons
+                isProminent={todayStamps.length === 0}
+                onSelect={(source) => makeStamp({ dayDate: today, source })}
+              />
+              {!isEntitled && <ReadOnlyNotice />}
+            </View>
+            <RecentDays
+              dayDates={recentDayDates}
+              today={today}
+              stamps={recentStamps}
+              onAddStamp={(dayDate) => makeStamp({ dayDate })}
+            />
+            <OnThisDay today={today} />
+          </>
+        ) : (
+          <LoadingState />
+        )}
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingVertical: GUTTERS.card },
+  day: { gap: 14, marginHorizontal: GUTTERS.card }
+});

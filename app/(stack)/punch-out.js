@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from "expo-router";
+import ImageOffIcon from "lucide-react-native/icons/image-off";
+import { useEffect, useState } from "react";
+import EditorNotice from "../../components/Editor/EditorNotice";
+import NewStampEditor from "../../components/Editor/NewStampEditor";
+import { getDraft, removeDraft } from "../../utils/stampDrafts";
+
+export default function PunchOutScreen() {
+  const { draftId } = useLocalSearchParams();
+  const [draft] = useState(() => getDraft(draftId));
+  useEffect(() => removeDraft(draftId), [draftId]);
+
+  if (!draft) {
+    return (
+      <EditorNotice
+        icon={ImageOffIcon}
+        title="No photo yet"
+        message="Take a photo or pick one from your library to make a stamp."
+      />
+    );
+  }
+  return <NewStampEditor photo={draft.photo} dayDate={draft.dayDate} />;
+}

@@ -1,0 +1,127 @@
+import {
+  buildSeedId,
+  captureScreen,
+  choosePhoto,
+  expect,
+  getSamplePhotoPath,
+  test
+} from "../fixtures";
+
+const LONG_CAPTION = "مشينا على الشاطئ حتى غابت الشمس، ثم عدنا إلى البيت لنشرب الشاي مع الجيران 🌅";
+
+const getButton = (page, name) => page.getByRole("button", { name });
+
+async function openEditor(page, photoName = "dogs") {
+  await choosePhoto(getButton(page, "Library"), getSamplePhotoPath(photoName));
+  await expect(getButton(page, "Save stamp")).toBeEnabled();
+}
+
+test("Today without a stamp", async ({ page, openApp }) => {
+  await openApp({ seed: { hasStampToday: false } });
+  await expect(page.getByText("Make today’s stamp")).toBeVisible();
+  await captureScreen(page, "today-empty");
+
+  await getButton(page, "Add a photo for today").tap();
+  await expect(page.getByText("Add a stamp for 14 March")).toBeVisible();
+  await captureScreen(page, "today-source-menu");
+});
+
+test("Today with a stamp", async ({ page, openApp }) => {
+  await openApp({ seed: { stampCount: 900, hasStampToday: true } });
+  await expect(page.getByText("On this day")).toBeVisible();
+  await captureScreen(page, "today-filled");
+
+  await getButton(page, /years? ago/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, "today-on-this-day");
+
+  await getButton(page, "Library").tap();
+  await expect(page.getByText("Add another stamp?")).toBeVisible();
+  await captureScreen(page, "today-second-stamp");
+
+  await choosePhoto(getButton(page, "Add another"), getSamplePhotoPath("fig"));
+  await page.getByLabel("Caption").fill(LONG_CAPTION);
+  await getButton(page, "Save stamp").tap();
+  await expect(page.getByRole("radio", { name: "Stamp 2 of 2" })).toBeVisible();
+  await captureScreen(page, "today-several-stamps");
+});
+
+test("Today without a membership", async ({ page, openApp }) => {
+  await openApp({ seed: { stampCount: 20 }, billing: { status: "expired" } });
+  await expect(page.getByText(/Your stamps are yours to keep/)).toBeVisible();
+  await captureScreen(page, "today-read-only");
+});
+
+test("the editor and its sheets", async ({ page, openApp }) => {
+  await openApp({ seed: { stampCount: 20, hasStampToday: false } });
+  await openEditor(page);
+  await captureScreen(page, "editor-new");
+
+  await getButton(page, "Add city").tap();
+  await expect(page.getByText("Use my location")).toBeVisible();
+  await captureScreen(page, "editor-city");
+  await page.getByLabel("Search cities").fill("lis");
+  await expect(getButton(page, "Lisbon, Portugal")).toBeVisible();
+  await captureScreen(page, "editor-city-search");
+
+  await getButton(page, "Lisbon, Portugal").tap();
+  await expect(getButton(page, "City: Lisbon")).toBeVisible();
+  await page.getByLabel("Caption").fill("Biscuit found the sea");
+  await page.getByRole("radio").nth(1).tap();
+  await getButton(page, "Zoom in").tap();
+  await captureScreen(page, "editor-filled");
+
+  await getButton(page, /^Day:/).tap();
+  await expect(page.getByText("Postmark date")).toBeVisible();
+  await captureScreen(page, "editor-date");
+  await getButton(page, "Done").tap();
+  await expect(page.getByText("Postmark date")).toBeHidden();
+
+  await page.getByLabel("Caption").fill(LONG_CAPTION.repeat(2));
+  await captureScreen(page, "editor-caption-too-long");
+
+  await getButton(page, "Close").tap();
+  await expect(page.getByText("Discard this stamp?")).toBeVisible();
+  await captureScreen(page, "editor-discard");
+});
+
+test("the editor's failures", async ({ page, openApp }) => {
+  await openApp();
+  await openEditor(page, "sunset");
+  await page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new DOMException("", "QuotaExceededError"));
+  });
+  await getButton(page, "Save stamp").tap();
+  await expect(page.getByText(/We couldn’t save your stamp/)).toBeVisible();
+  await captureScreen(page, "editor-storage-full");
+});
+
+test("a photo that cannot be decoded", async ({ page, openApp }) => {
+  await openApp();
+  const file = { name: "damaged.jpg", mimeType: "image/jpeg", buffer: Buffer.from("damaged") };
+  await choosePhoto(getButton(page, "Library"), file);
+  await expect(page.getByText("We couldn’t open that photo")).toBeVisible();
+  await captureScreen(page, "editor-damaged-photo");
+});
+
+test("a denied permission", async ({ page, openApp }) => {
+  await openApp();
+  await openEditor(page, "mountains");
+  await getButton(page, "Add city").tap();
+  await getButton(page, /Use my location/).tap();
+  await expect(page.getByText("Location access is off")).toBeVisible();
+  await captureScreen(page, "editor-permission-denied");
+});
+
+test("editing a stamp", async ({ page, openApp }) => {
+  await openApp({ path: `/stamps/${buildSeedId("stamp", 0)}/edit`, seed: { stampCount: 20 } });
+  await expect(getButton(page, "Save changes")).toBeVisible();
+  await captureScreen(page, "edit-stamp");
+});
+
+test("editing a stamp that is gone", async ({ page, openApp }) => {
+  await openApp({ path: `/stamps/${buildSeedId("stamp", 0)}/edit` });
+  await expect(page.getByText("This stamp isn’t here")).toBeVisible();
+  await captureScreen(page, "edit-stamp-missing");
+});
