@@ -110,14 +110,12 @@ struct CropRect {
 impl CropRect {
     fn validate(&self) -> ValidationResult {
         let Self { x, y, w, h } = *self;
-        let is_inside = |start: f64, size: f64| {
-            start >= -CROP_TOLERANCE && size > 0.0 && start + size <= 1.0 + CROP_TOLERANCE
-        };
-        if is_inside(x, w) && is_inside(y, h) {
+        let is_fraction = |value: f64| (-CROP_TOLERANCE..=1.0 + CROP_TOLERANCE).contains(&value);
+        if [x, y, w, h].into_iter().all(is_fraction) && w > 0.0 && h > 0.0 {
             return Ok(());
         }
         Err(format!(
-            "cropRect must be a non-empty part of the unit square, got x={x} y={y} w={w} h={h}"
+            "cropRect must be between 0 and 1 with a positive size, got x={x} y={y} w={w} h={h}"
         ))
     }
 }

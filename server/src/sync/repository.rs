@@ -77,11 +77,13 @@ pub async fn list_records_after(
     revision: i64,
     limit: u32,
 ) -> sqlx::Result<Vec<Record>> {
+    // `revision > 0` is the predicate of the records_revision index.
     sqlx::query_as!(
         Record,
         r#"SELECT type AS "record_type: RecordType", id, updated_at AS "updated_at: Timestamp",
                   deleted_at AS "deleted_at: Timestamp", data::text, photo_key, revision
-           FROM records WHERE user_id = $1 AND revision > $2 ORDER BY revision LIMIT $3"#,
+           FROM records WHERE user_id = $1 AND revision > $2 AND revision > 0
+           ORDER BY revision LIMIT $3"#,
         user_id,
         revision,
         i64::from(limit),

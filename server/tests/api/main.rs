@@ -16,6 +16,7 @@ mod media;
 mod oauth;
 mod pull;
 mod push;
+mod query_plans;
 mod rate_limits;
 mod record_validation;
 mod restore;
