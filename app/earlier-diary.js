@@ -58,8 +58,8 @@ export default function EarlierDiaryScreen() {
     <Screen>
       <EmptyState
         icon={BookHeartIcon}
-        title="There’s an earlier diary on this phone"
-        message={`It was made with ${user.authSubject} before this account existed. Would you like to keep it?`}
+        title="We found an earlier diary"
+        message={`It was made on this phone with ${user.authSubject}, before this account existed. Would you like to keep it?`}
       >
         {(merging.error || erasing.error) && (
           <ErrorMessage message="That didn’t work, and nothing was lost. Check your phone’s free space and try again." />

@@ -3,7 +3,7 @@ import { RECENTLY_DELETED_DAYS } from "./limits";
 
 export const PRIVACY_CONTENT = {
   title: "Privacy",
-  summary: "Your diary is yours. No feed, no ads, no tracking.",
+  summary: "Your diary is yours.\nNo feed, no ads, no tracking.",
   sections: [
     {
       heading: "What we keep",
@@ -43,7 +43,7 @@ export const PRIVACY_CONTENT = {
 
 export const TERMS_CONTENT = {
   title: "Terms",
-  summary: "What you make stays yours, member or not.",
+  summary: "What you make stays yours,\nmember or not.",
   sections: [
     {
       heading: "Your account",
@@ -78,7 +78,7 @@ export const TERMS_CONTENT = {
 
 export const CREDITS_CONTENT = {
   title: "Credits",
-  summary: "Made with the help of generous people.",
+  summary: "With thanks to these makers.",
   sections: [
     {
       heading: "Photographs",

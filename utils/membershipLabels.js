@@ -38,5 +38,5 @@ export function formatPurchaseLabel({ id, trialDays }) {
 export function describePurchaseError(error) {
   return error.status === 402
     ? "Stamplet can’t take payments yet, so this plan isn’t available. Nothing was charged, and your stamps stay yours."
-    : "That didn’t go through, and nothing was charged. Check your connection and try again.";
+    : "That didn’t go through. Check your connection and try again.";
 }

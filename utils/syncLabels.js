@@ -30,11 +30,11 @@ function describeSyncError({ code, status }) {
 export function describeSyncStatus({ phase, error, downloadCount, isMetered }) {
   switch (phase) {
     case "syncing":
-      return "You can keep using Stamplet while this finishes.";
+      return "No need to wait for this to finish.";
     case "offline":
       return "Everything you make is kept on this phone, and syncs when you’re back online.";
     case "failed":
-      return `${describeSyncError(error)} Your stamps are safe, and we’ll keep trying.`;
+      return `${describeSyncError(error)} Nothing is lost, and we’ll keep trying.`;
     case "signInNeeded":
       return "Your session ended. Your stamps are safe, and sync goes on once you sign in.";
     default:

@@ -22,8 +22,7 @@ export default function MembershipScreen() {
           subtitle={describeMembership(membership)}
         />
         <AppText variant="detail" color="textMuted" style={styles.note}>
-          You can always browse, share and export your stamps. Making and editing them needs a
-          membership.
+          Browsing, sharing and exporting your stamps never needs a membership.
         </AppText>
         <View style={styles.actions}>
           {!membership.isEntitled && (

@@ -11,5 +11,9 @@ export async function drawStroke([firstPoint, ...points]) {
     ...points,
     { state: State.END }
   ];
-  await act(async () => fireGestureHandler(getByGestureTestId("signature-pad"), events));
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId("signature-pad"), events);
+    // The worklets mock delivers scheduleOnRN through queueMicrotask, which fake timers control.
+    jest.runAllTicks();
+  });
 }
