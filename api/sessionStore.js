@@ -1,10 +1,9 @@
 import { millisecondsInDay } from "date-fns/constants";
 import {
-  eraseDiary,
+  eraseMarkedDiaries,
   listEarlierUserIds,
   markDiaryForErasure,
-  registerDiary,
-  resumeErasures
+  registerDiary
 } from "../db/localDiaries";
 import { createAccountStorage } from "../utils/accountStorage";
 import { deleteAccount, fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
@@ -106,7 +105,7 @@ export function createSessionStore(services) {
 
     /** Starts the cached session without using the network. */
     async restoreSession() {
-      const erasedUserIds = await resumeErasures(services);
+      const erasedUserIds = await eraseMarkedDiaries(services);
       const token = await tokenStorage.getToken();
       const user = JSON.parse(await keyValueStorage.getItem(CACHED_USER_KEY));
       // The iOS keychain survives an uninstall, so a token can exist without its user.
@@ -133,16 +132,18 @@ export function createSessionStore(services) {
     },
 
     /**
-     * Deletes the account on the server, then everything that this device holds of it. If the
+     * Deletes the account on the server, then everything that this device holds for its address. If the
      * request fails, it rejects and erases nothing. `database` is the account's open diary.
      */
     async deleteAccount(database) {
       const { user, apiClient } = state;
       await deleteAccount(apiClient);
-      await markDiaryForErasure(keyValueStorage, user.id);
+      for (const userId of [user.id, ...(await listEarlierUserIds(keyValueStorage, user))]) {
+        await markDiaryForErasure(keyValueStorage, userId);
+      }
       await endSession("deleted");
       await database.close();
-      await eraseDiary(services, user.id);
+      await eraseMarkedDiaries(services);
     },
 
     /** Stops offering the diary of `earlierUserId`. If it still exists, the next launch offers it. */

@@ -129,6 +129,15 @@ describe("deleting the account", () => {
     expect(await listStoredData(services)).toEqual(NO_STORED_DATA);
   });
 
+  test("erases an earlier diary of the same address too", async () => {
+    const { services, store, user, database } = await createSignedInPhone();
+    await openTestDiary(services, { token: "earlier", user: { ...user, id: services.createId() } });
+
+    await store.deleteAccount(database);
+
+    expect(await listStoredData(services)).toEqual(NO_STORED_DATA);
+  });
+
   test("keeps another account's diary", async () => {
     const { services, store, database } = await createSignedInPhone();
     const otherDiary = await openTestDiary(services, services.server.signIn("alex@example.com"));

@@ -2,7 +2,7 @@
 // account was deleted on another device or the server was rebuilt.
 import { buildPhotoPaths } from "../utils/photoPaths";
 import { openDatabase } from "./database";
-import { eraseDiary, markDiaryForErasure } from "./localDiaries";
+import { eraseMarkedDiaries, markDiaryForErasure } from "./localDiaries";
 import { listDiaryRecords, mergeRecords } from "./mergeRecords";
 import { listRecordsByColumn } from "./recordRows";
 
@@ -37,7 +37,7 @@ async function copyPhotos(photoStorage, sourcePaths, targetPaths) {
 
 export async function eraseEarlierDiary(services, earlierUserId) {
   await markDiaryForErasure(services.keyValueStorage, earlierUserId);
-  await eraseDiary(services, earlierUserId);
+  await eraseMarkedDiaries(services);
 }
 
 /**

@@ -27,7 +27,7 @@ export async function listEarlierUserIds(keyValueStorage, user) {
     .map(({ userId }) => userId);
 }
 
-/** After this, `resumeErasures` erases the diary even if the process ends first. */
+/** After this, the next `eraseMarkedDiaries` erases the diary, even in a later process. */
 export function markDiaryForErasure(keyValueStorage, userId) {
   return saveEntry(keyValueStorage, { userId, isErasing: true });
 }
@@ -46,23 +46,18 @@ async function deleteDiaryData({ keyValueStorage, photoStorage, sqlite }, userId
 }
 
 /**
- * Deletes the database, photos and settings of a diary that is closed and marked for erasure. After
- * a failure the mark remains, so the next launch tries again.
+ * Deletes the database, photos and settings of each marked diary, which must be closed, and returns
+ * their user ids. After a failure the mark remains, so the next launch tries again.
  */
-export async function eraseDiary(services, userId) {
-  try {
-    await deleteDiaryData(services, userId);
-  } catch (error) {
-    console.warn(`Erasing the diary of user ${userId} failed:`, error);
-  }
-}
-
-/** Erases each diary that is marked for erasure, and returns their user ids. */
-export async function resumeErasures(services) {
+export async function eraseMarkedDiaries(services) {
   const entries = await listEntries(services.keyValueStorage);
   const userIds = entries.filter(({ isErasing }) => isErasing).map(({ userId }) => userId);
   for (const userId of userIds) {
-    await eraseDiary(services, userId);
+    try {
+      await deleteDiaryData(services, userId);
+    } catch (error) {
+      console.warn(`Erasing the diary of user ${userId} failed:`, error);
+    }
   }
   return userIds;
 }

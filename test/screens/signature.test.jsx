@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { getSignatureStrokes, saveSignature } from "../../db/signature";
 import { addTestDevice, createTestDiary } from "../helpers/diary";
 import { drawStroke } from "../helpers/drawStroke";
@@ -67,6 +68,17 @@ test("can be finished without drawing, and the server learns of it", async () =>
   await waitFor(() =>
     expect(services.server.getAccount(user.authSubject).user.onboardingDone).toBe(true)
   );
+});
+
+test("leaves no setup screen behind Today", async () => {
+  await openSignatureSetup();
+  await drawStroke(STROKE);
+
+  await pressControl("Save");
+  await pressControl("Start my free week");
+
+  await screen.findByRole("tab", { name: "Today", selected: true });
+  expect(router.canGoBack()).toBe(false);
 });
 
 test("is available offline", async () => {
