@@ -7,7 +7,7 @@ export const POSTMARK_UNITS = 100;
 
 export const POSTMARK_GEOMETRY = {
   rotationDeg: -12,
-  paperOpacity: 0.9,
+  paperOpacity: 0.96,
   outerRing: { radius: 48.5, strokeWidth: 2 },
   innerRing: { radius: 29, strokeWidth: 1 },
   dot: { offset: 39, radius: 1.5 },

@@ -3,12 +3,11 @@ import MapPinIcon from "lucide-react-native/icons/map-pin";
 import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import { useDeferredValue, useMemo, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { MAX_CITY_LENGTH } from "../../constants/limits";
-import { GUTTERS } from "../../constants/theme";
+import { GUTTERS, SHADOWS } from "../../constants/theme";
 import { searchCities } from "../../utils/cities";
 import { sanitizeText } from "../../utils/text";
 import AppText from "../common/AppText";
-import CountedTextField from "../common/CountedTextField";
+import SearchField from "../common/SearchField";
 import BottomSheet from "../Modal/BottomSheet";
 import CityRow from "./CityRow";
 
@@ -28,14 +27,10 @@ export default function CitySheet({ city, onClosed }) {
       onDismiss={() => setChoice({ type: "cancel" })}
       onHidden={() => onClosed(choice)}
     >
-      <CountedTextField
+      <SearchField
         label="Search cities"
         placeholder="Search cities"
         value={query}
-        maxLength={MAX_CITY_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="search"
         onChangeText={setQuery}
         style={styles.field}
       />
@@ -76,7 +71,7 @@ export default function CitySheet({ city, onClosed }) {
 }
 
 const styles = StyleSheet.create({
-  field: { marginHorizontal: GUTTERS.card, marginTop: 4, marginBottom: 8 },
+  field: { marginHorizontal: GUTTERS.card, marginTop: 4, marginBottom: 8, boxShadow: SHADOWS.card },
   noResults: { marginTop: 24, textAlign: "center" },
   list: { paddingHorizontal: 24, paddingTop: 4, paddingBottom: GUTTERS.card }
 });

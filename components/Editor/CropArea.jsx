@@ -17,7 +17,9 @@ const MOVE_ACTIONS = [
 /** A square of `size` in which the photo pans and pinches. Calls `onChange(crop)` on release. */
 export default function CropArea({ preview, crop, size, onChange }) {
   const liveCrop = useSharedValue(crop);
-  useEffect(() => liveCrop.set(crop), [liveCrop, crop]);
+  useEffect(() => {
+    liveCrop.set(crop);
+  }, [liveCrop, crop]);
 
   const pan = Gesture.Pan()
     // Activate before the surrounding scroll view does.

@@ -8,6 +8,9 @@ const SHADOW_LAYERS = [
   { transform: "translate(0.5 2)", fillOpacity: 0.06 },
   { transform: "translate(0.2 0.9)", fillOpacity: 0.13 }
 ];
+// A faint edge keeps the holes of a small stamp visible on a cream background.
+const EDGE_WIDTH = 1;
+const EDGE_OPACITY = 0.09;
 const CANVAS_UNITS = STAMP_UNITS + 3;
 
 /** A perforated square of paper with its shadow. `children` are drawn on it. */
@@ -26,7 +29,13 @@ export default function StampPaper({ size, color = PAPER_COLORS.stamp, children,
         {SHADOW_LAYERS.map((layer) => (
           <Path key={layer.transform} d={PERFORATION_PATH} fill={PAPER_COLORS.shadow} {...layer} />
         ))}
-        <Path d={PERFORATION_PATH} fill={color} />
+        <Path
+          d={PERFORATION_PATH}
+          fill={color}
+          stroke={PAPER_COLORS.shadow}
+          strokeOpacity={EDGE_OPACITY}
+          strokeWidth={(EDGE_WIDTH * STAMP_UNITS) / size}
+        />
       </Svg>
       {children}
     </View>

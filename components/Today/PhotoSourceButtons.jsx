@@ -1,10 +1,14 @@
 import CameraIcon from "lucide-react-native/icons/camera";
 import ImageIcon from "lucide-react-native/icons/image";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import ActionButton from "../common/ActionButton";
+
+const MIN_BUTTON_WIDTH = 126;
 
 /** Calls `onSelect("camera")` or `onSelect("library")`. */
 export default function PhotoSourceButtons({ isProminent, onSelect }) {
+  // The buttons stack when large text no longer fits them side by side.
+  const buttonStyle = { flex: 1, minWidth: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale };
   return (
     <View style={styles.row}>
       <ActionButton
@@ -12,21 +16,19 @@ export default function PhotoSourceButtons({ isProminent, onSelect }) {
         icon={CameraIcon}
         variant={isProminent ? "primary" : "secondary"}
         onPress={() => onSelect("camera")}
-        style={styles.button}
+        style={buttonStyle}
       />
       <ActionButton
         label="Library"
         icon={ImageIcon}
         variant="secondary"
         onPress={() => onSelect("library")}
-        style={styles.button}
+        style={buttonStyle}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The buttons stack when large text no longer fits them side by side.
-  row: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  button: { flexGrow: 1, minWidth: "45%" }
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 12 }
 });
