@@ -2,8 +2,10 @@
 // diary. The newer copy of each record wins, and the result is pending, so it syncs.
 import { buildPhotoPaths } from "../utils/photoPaths";
 import { calculateUpdatedAt } from "./localWrites";
+import { isRecordNewer } from "./recordConflicts";
 import { convertRowToRecord, listRecordsByColumn, upsertRecords } from "./recordRows";
 import { RECORD_TYPES } from "./recordTypes";
+import { listStampFiles, setFilePaths } from "./syncPhotos";
 
 const PLACEMENT_TYPES = ["wallItem", "pageElement"];
 
@@ -30,7 +32,7 @@ async function pairRecords(reader, type, records) {
   const localRecordsById = new Map(localRecords.map((record) => [record.id, record]));
   return incomingRecords.map((incoming) => {
     const local = localRecordsById.get(incoming.id);
-    return { incoming, local, isNewer: !local || incoming.updatedAt > local.updatedAt };
+    return { incoming, local, isNewer: isRecordNewer(incoming, local) };
   });
 }
 
@@ -101,19 +103,19 @@ async function commitRecords(transaction, userId, records, restoredStampIds) {
 }
 
 async function attachStoredPhotos(transaction, userId, photoStorage, records) {
-  const storedPaths = [];
-  for (const { id } of records.filter((record) => record.type === "stamp")) {
-    const paths = Object.values(buildPhotoPaths(userId, id));
-    const existence = await Promise.all(paths.map((path) => photoStorage.hasFile(path)));
-    storedPaths.push([id, ...paths.map((path, index) => (existence[index] ? path : null))]);
+  const stampIds = records.filter(({ type }) => type === "stamp").map(({ id }) => id);
+  const stamps = await listStampFiles(transaction, stampIds);
+  for (const variant of ["photo", "thumbnail"]) {
+    const field = `${variant}LocalUri`;
+    const pathsById = {};
+    for (const stamp of stamps) {
+      const path = buildPhotoPaths(userId, stamp.id)[field];
+      if (stamp[field] !== path && (await photoStorage.hasFile(path))) {
+        pathsById[stamp.id] = path;
+      }
+    }
+    await setFilePaths(transaction, variant, pathsById);
   }
-  await transaction.execute(
-    `UPDATE stamps SET photo_local_uri = value ->> 1, thumbnail_local_uri = value ->> 2
-     FROM json_each(?)
-     WHERE stamps.id = value ->> 0 AND day_date IS NOT NULL
-       AND (photo_local_uri IS NOT value ->> 1 OR thumbnail_local_uri IS NOT value ->> 2)`,
-    [JSON.stringify(storedPaths)]
-  );
 }
 
 /**

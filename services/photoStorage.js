@@ -21,6 +21,7 @@ export const photoStorage = {
   /** Returns the URI that an image component or a native module can open. */
   resolveUri: (path) => getFile(path).uri,
   hasFile: async (path) => getFile(path).exists,
+  getFileSize: async (path) => getFile(path).size,
   readBytes: (path) => getFile(path).bytes(),
   writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
   /** Moves the temporary file at `sourceUri` to `path`. */

@@ -48,11 +48,11 @@ async function encodeImage({ photoStorage }, image, options) {
   return decodeBase64(base64);
 }
 
-function encodeThumbnail(services, image, options) {
+function encodeThumbnail(services, image, options, widthPx = THUMBNAIL_SIDE_PX) {
   return processImage(
     services,
     image,
-    (context) => addDownscaleSteps(context, image, THUMBNAIL_SIDE_PX / image.width),
+    (context) => addDownscaleSteps(context, image, widthPx / image.width),
     (thumbnail) => encodeImage(services, thumbnail, options)
   );
 }
@@ -112,5 +112,15 @@ export function renderStampPhoto(services, photo, photoSize, crop) {
       addDownscaleSteps(context, cropPixels, MAX_PHOTO_SIDE_PX / cropPixels.width);
     },
     (image) => encodeSquare(services, image)
+  );
+}
+
+/** Resolves to the stored photo at `path` as JPEG bytes, at most `widthPx` wide. */
+export function renderScaledJpeg(services, path, widthPx) {
+  return processImage(
+    services,
+    services.photoStorage.resolveUri(path),
+    () => {},
+    (image) => encodeThumbnail(services, image, JPEG_OPTIONS, widthPx)
   );
 }

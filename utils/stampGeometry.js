@@ -7,6 +7,12 @@ export const PHOTO_INSET_RATIO = 0.075;
 export const POSTMARK_SIZE_RATIO = 0.36;
 export const POSTMARK_CENTER_RATIO = 0.87;
 
+// Offset copies of the outline follow the holes, and cost far less on Android than a blur filter.
+export const SHADOW_LAYERS = [
+  { transform: "translate(0.5 2)", fillOpacity: 0.06 },
+  { transform: "translate(0.2 0.9)", fillOpacity: 0.13 }
+];
+
 const PERFORATIONS_PER_SIDE = 12;
 const HOLE_RADIUS_RATIO = 0.27;
 

@@ -4,6 +4,7 @@ import { DialogProvider } from "../../contexts/DialogContext";
 import { EntitlementProvider } from "../../contexts/EntitlementContext";
 import { ReminderProvider } from "../../contexts/ReminderContext";
 import { SyncProvider } from "../../contexts/SyncContext";
+import KeepsakeHost from "../Keepsakes/KeepsakeHost";
 import AppLockGate from "../Lock/AppLockGate";
 import StampViewerHost from "../Viewer/StampViewerHost";
 
@@ -17,7 +18,9 @@ export default function AccountProviders({ userId, children }) {
             <SyncProvider>
               <EntitlementProvider>
                 <DialogProvider>
-                  <StampViewerHost>{children}</StampViewerHost>
+                  <KeepsakeHost>
+                    <StampViewerHost>{children}</StampViewerHost>
+                  </KeepsakeHost>
                 </DialogProvider>
               </EntitlementProvider>
             </SyncProvider>

@@ -1,13 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { PAPER_COLORS } from "../../constants/theme";
-import { PERFORATION_PATH, STAMP_UNITS } from "../../utils/stampGeometry";
+import { PERFORATION_PATH, SHADOW_LAYERS, STAMP_UNITS } from "../../utils/stampGeometry";
 
-// Offset copies of the outline follow the holes, and cost far less on Android than a blur filter.
-const SHADOW_LAYERS = [
-  { transform: "translate(0.5 2)", fillOpacity: 0.06 },
-  { transform: "translate(0.2 0.9)", fillOpacity: 0.13 }
-];
 // A faint edge keeps the holes of a small stamp visible on a cream background.
 const EDGE_WIDTH = 1;
 const EDGE_OPACITY = 0.09;

@@ -1,10 +1,13 @@
 import { appSwitcher, biometrics } from "./appLock";
+import { archivePicker } from "./archivePicker";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
 import { network } from "./network";
 import { notifications } from "./notifications";
 import { openSystemSettings } from "./openSystemSettings";
 import { photoStorage, startFileWorker } from "./photoStorage";
 import { photoTransfer } from "./photoTransfer";
+import { readFontBase64, renderer } from "./renderer";
+import { sharing } from "./sharing";
 import { tokenStorage } from "./tokenStorage";
 
 /** Returns stand-ins for the device services that have no web implementation. */
@@ -12,6 +15,7 @@ export async function createBrowserServices() {
   await startFileWorker();
   return {
     appSwitcher,
+    archivePicker,
     biometrics,
     DateTimePicker: BrowserDateTimePicker,
     network,
@@ -19,6 +23,10 @@ export async function createBrowserServices() {
     openSystemSettings,
     photoStorage,
     photoTransfer,
+    readFontBase64,
+    renderer,
+    runWhileAwake: (task) => task(),
+    sharing,
     tokenStorage
   };
 }

@@ -18,6 +18,7 @@ async function writeBytes(path, bytes) {
 export const photoStorage = {
   resolveUri,
   hasFile: async (path) => (await findFile(path)) !== undefined,
+  getFileSize: async (path) => (await (await findFile(path)).blob()).size,
   async readBytes(path) {
     const response = await findFile(path);
     if (!response) {

@@ -39,6 +39,7 @@ export function createMemoryPhotoStorage() {
     temporaryFiles,
     resolveUri: (path) => `file:///documents/${path}`,
     hasFile: async (path) => files.has(path),
+    getFileSize: async (path) => getBytes(files, path).length,
     readBytes: async (path) => getBytes(files, path),
     writeBytes: async (path, bytes) => void files.set(path, bytes),
     async importFile(sourceUri, path) {

@@ -11,6 +11,7 @@ import {
 } from "./memoryStorage";
 import { createTestBiometrics } from "./testBiometrics";
 import TestDateTimePicker from "./TestDateTimePicker";
+import { createKeepsakeServices } from "./testKeepsakes";
 import { createTestLocation } from "./testLocation";
 import { createTestNotifications } from "./testNotifications";
 import { createTestImageManipulator, createTestPhotoPicker } from "./testPhotos";
@@ -26,6 +27,7 @@ export async function createTestServices(sharedServer) {
   const server = sharedServer ?? createMemoryServer(clock);
   return {
     ...createTransportServices(server, photoStorage),
+    ...createKeepsakeServices(photoStorage),
     appState: createTestState("active"),
     appSwitcher: { setPreviewHidden: jest.fn() },
     billing,

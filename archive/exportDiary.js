@@ -1,0 +1,109 @@
+import { listStampPhotos } from "../db/diaryOverview";
+import { listDiaryRecords } from "../db/mergeRecords";
+import { toDayDate } from "../utils/dates";
+import { ArchiveError, requireFreeSpace, throwIfCancelled } from "./archiveError";
+import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT, MAX_MANIFEST_BYTES } from "./archiveLimits";
+import { writeDiaryPage } from "./diaryPage";
+import { MANIFEST_PATH, writeManifest } from "./manifest";
+import { createZipWriter } from "./zipWriter";
+
+const TEXT_ENTRY_COUNT = 2;
+// Generous estimates of everything but the photos: the embedded fonts, and each record's share of
+// diary.json, index.html and the ZIP headers.
+const FIXED_OVERHEAD_BYTES = 1024 * 1024;
+const OVERHEAD_BYTES_PER_RECORD = 1024;
+
+/** Returns { id, localPath, archivePath, size } for each stamp whose photo is on this device. */
+async function planPhotos(photoStorage, stamps) {
+  const useCounts = new Map();
+  const photos = [];
+  for (const { id, dayDate, deletedAt, photoLocalUri } of stamps) {
+    if (photoLocalUri !== null && (await photoStorage.hasFile(photoLocalUri))) {
+      const directory = deletedAt === null ? dayDate.slice(0, 4) : "recently-deleted";
+      const stem = `photos/${directory}/${dayDate}`;
+      const useCount = (useCounts.get(stem) ?? 0) + 1;
+      useCounts.set(stem, useCount);
+      photos.push({
+        id,
+        localPath: photoLocalUri,
+        archivePath: useCount === 1 ? `${stem}.jpg` : `${stem}_${useCount}.jpg`,
+        size: await photoStorage.getFileSize(photoLocalUri)
+      });
+    }
+  }
+  return photos;
+}
+
+function requireAtMost(name, value, limit) {
+  if (value > limit) {
+    throw new ArchiveError("diary_too_large", `${name} must be at most ${limit}, got ${value}`);
+  }
+}
+
+async function validateArchiveSize(sharing, records, photos) {
+  const overheadBytes = FIXED_OVERHEAD_BYTES + records.length * OVERHEAD_BYTES_PER_RECORD;
+  const estimatedBytes = photos.reduce((sum, photo) => sum + photo.size, overheadBytes);
+  requireAtMost("entry count", photos.length + TEXT_ENTRY_COUNT, MAX_ENTRY_COUNT);
+  requireAtMost("archive size", estimatedBytes, MAX_ARCHIVE_BYTES);
+  requireFreeSpace(estimatedBytes, await sharing.getFreeBytes());
+}
+
+async function writeEntries(services, database, zip, plan, { signal, onProgress }) {
+  const { records, photos, exportedAt } = plan;
+  const photoPaths = new Map(photos.map(({ id, archivePath }) => [id, archivePath]));
+  await zip.addTextEntry(MANIFEST_PATH, (writeText) =>
+    writeManifest({ records, photoPaths, exportedAt, signal }, (text) => {
+      // A backup that import would refuse is worse than none.
+      requireAtMost(`size of ${MANIFEST_PATH}`, writeText(text), MAX_MANIFEST_BYTES);
+    })
+  );
+  const pageOptions = { photoPaths, exportDayDate: toDayDate(exportedAt) };
+  await zip.addTextEntry("index.html", (writeText) =>
+    writeDiaryPage(services, database, pageOptions, (text) => {
+      throwIfCancelled(signal);
+      writeText(text);
+    })
+  );
+  for (const [completedCount, { localPath, archivePath }] of photos.entries()) {
+    onProgress?.({ completedCount, totalCount: photos.length });
+    zip.addStoredEntry(archivePath, await services.photoStorage.readBytes(localPath));
+    throwIfCancelled(signal);
+  }
+  zip.finish();
+}
+
+/**
+ * Writes the diary to one ZIP file, a photo at a time. `options` is { signal, onProgress }.
+ * Resolves to { uri, fileName, size, photoCount, missingPhotoDates }. A failure leaves no file.
+ */
+export async function exportDiary(services, database, options = {}) {
+  // Reading in a transaction keeps a concurrent sync from changing the diary between tables.
+  const { records, stamps, exportedAt } = await database.write(async (transaction) => ({
+    records: await listDiaryRecords(transaction),
+    stamps: await listStampPhotos(transaction),
+    exportedAt: transaction.now
+  }));
+  const photos = await planPhotos(services.photoStorage, stamps);
+  await validateArchiveSize(services.sharing, records, photos);
+
+  const fileName = `Stamplet diary ${toDayDate(exportedAt)}.zip`;
+  const file = services.sharing.createFile(fileName);
+  let size = 0;
+  const zip = createZipWriter((bytes) => {
+    size += bytes.length;
+    requireAtMost("archive size", size, MAX_ARCHIVE_BYTES);
+    file.writeBytes(bytes);
+  }, exportedAt);
+  try {
+    await writeEntries(services, database, zip, { records, photos, exportedAt }, options);
+  } catch (error) {
+    file.discard();
+    throw error;
+  }
+
+  const exportedIds = new Set(photos.map(({ id }) => id));
+  const missingPhotoDates = stamps
+    .filter(({ id }) => !exportedIds.has(id))
+    .map(({ dayDate }) => dayDate);
+  return { uri: file.finish(), fileName, size, photoCount: photos.length, missingPhotoDates };
+}

@@ -1,0 +1,34 @@
+import PackageIcon from "lucide-react-native/icons/package";
+import PackageOpenIcon from "lucide-react-native/icons/package-open";
+import { StyleSheet } from "react-native";
+import { formatCount } from "../../utils/text";
+import ActionButton from "../common/ActionButton";
+import AppText from "../common/AppText";
+import EmptyState from "../common/EmptyState";
+import ProgressBar from "../common/ProgressBar";
+
+const PRESENTATIONS = {
+  export: { icon: PackageIcon, title: "Packing your diary" },
+  import: { icon: PackageOpenIcon, title: "Unpacking your archive" }
+};
+
+/** `progress` is { completedCount, totalCount }, or null before the first photo. */
+export default function TransferProgress({ direction, progress, onCancel }) {
+  const { icon, title } = PRESENTATIONS[direction];
+  const { completedCount = 0, totalCount = 0 } = progress ?? {};
+  return (
+    <EmptyState icon={icon} title={title} message="Keep Stamplet open until it’s done.">
+      <ProgressBar label={title} completedCount={completedCount} totalCount={totalCount} />
+      <AppText variant="detail" color="textMuted" style={styles.count}>
+        {progress
+          ? `${completedCount.toLocaleString("en-US")} of ${formatCount(totalCount, "photo")}`
+          : "Getting ready…"}
+      </AppText>
+      <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { marginBottom: 14, textAlign: "center", fontVariant: ["tabular-nums"] }
+});
