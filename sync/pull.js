@@ -37,20 +37,24 @@ async function commitPage(context, page, isFirstPage) {
 export async function pullRecords(context, onPage) {
   let { cursor, isFullPullComplete } = await loadCursor(context);
   let needsPush = false;
-  let hasMore = true;
-  while (hasMore) {
-    const page = await fetchPage(context, cursor);
+  let pageRequest = fetchPage(context, cursor);
+  while (pageRequest !== null) {
+    const page = await pageRequest;
     if (page === null) {
       await clearCursor(context);
       cursor = null;
       isFullPullComplete = false;
+      pageRequest = fetchPage(context, cursor);
       continue;
     }
+    // The next page downloads while this one commits. Its failure surfaces when it is awaited.
+    pageRequest = page.hasMore ? fetchPage(context, page.cursor) : null;
+    pageRequest?.catch(() => {});
     if (page.cursor !== cursor || !isFullPullComplete) {
       needsPush = (await commitPage(context, page, cursor === null)) || needsPush;
       onPage();
     }
-    ({ cursor, hasMore } = page);
+    cursor = page.cursor;
   }
   return needsPush;
 }

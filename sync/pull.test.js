@@ -11,7 +11,7 @@ import {
   startTestWorker,
   syncTestDiary
 } from "../test/helpers/sync";
-import { BOTH_VARIANTS, createSyncedPair } from "../test/helpers/syncPair";
+import { BOTH_VARIANTS, createSyncedPair, flushPromises } from "../test/helpers/syncPair";
 import { createAccountStorage } from "../utils/accountStorage";
 
 const PULL_ROUTE = "GET /sync/records";
@@ -115,6 +115,7 @@ describe("a first sync", () => {
     const heldLastPage = requests.holdResponse(PULL_ROUTE);
     const { worker } = await startTestWorker(newPhone);
     const deliverLastPage = await heldLastPage;
+    await flushPromises();
     expect(await listAlbums(newPhone.database)).toHaveLength(499);
     expect(worker.getStatus()).toMatchObject({ phase: "syncing", isFirstSync: true });
 
@@ -171,6 +172,7 @@ describe("after the server is restored", () => {
     const heldLastPage = requests.holdResponse(PULL_ROUTE);
     const { worker } = await startTestWorker(phone);
     await heldLastPage;
+    await flushPromises();
     await worker.stopSync();
     expect(await getStampRow(phone, lostStampId)).toMatchObject({
       sync_state: "pending",

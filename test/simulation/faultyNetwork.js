@@ -1,4 +1,6 @@
 const FAULT_PROBABILITY = 0.12;
+// Small pages let faults strike in the middle of a pull.
+const PAGE_SIZES = [4, 15, 500];
 const UNAVAILABLE_RESPONSE = { status: 503, body: { error: { code: "unavailable", message: "" } } };
 
 /**
@@ -8,6 +10,7 @@ const UNAVAILABLE_RESPONSE = { status: 503, body: { error: { code: "unavailable"
  */
 export function createFaultyNetwork(server, random) {
   const messages = [];
+  const limit = random.pickItem(PAGE_SIZES);
   let hasFaults = true;
 
   const isFaulty = () => hasFaults && random.drawBoolean(FAULT_PROBABILITY);
@@ -35,10 +38,13 @@ export function createFaultyNetwork(server, random) {
 
   return {
     openSocket: () => ({ close() {} }),
-    sendRequest: (request) =>
-      new Promise((resolve, reject) => {
-        messages.push(() => deliverRequest(request, { resolve, reject }));
-      }),
+
+    sendRequest(request) {
+      const query = request.query && { ...request.query, limit };
+      return new Promise((resolve, reject) => {
+        messages.push(() => deliverRequest({ ...request, query }, { resolve, reject }));
+      });
+    },
 
     hasMessages: () => messages.length > 0,
 
