@@ -1,15 +1,19 @@
 import { act, screen } from "@testing-library/react-native";
-import { requireNativeModule } from "expo";
+import { useCalendars } from "expo-localization";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { pressControl, renderApp } from "../helpers/renderApp";
+
+jest.mock("expo-localization", () => ({
+  ...jest.requireActual("expo-localization"),
+  useCalendars: jest.fn()
+}));
 
 let diary;
 
 beforeEach(async () => {
   diary = await createTestDiary();
+  useCalendars.mockReturnValue([{ firstWeekday: 2 }]);
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 const openCalendar = () => renderApp(diary.services, "/calendar");
 const findSlot = (name) => screen.findByRole("button", { name });
@@ -22,6 +26,15 @@ test("tells days with stamps from empty past days", async () => {
   expect(
     await findSlot("Thursday 11 March 2027, no stamp. Add a stamp for this day")
   ).toBeEnabled();
+});
+
+test("shows no empty days before the first sync has brought any stamp", async () => {
+  diary.services.server.configure({ isOffline: true });
+  openCalendar();
+
+  await screen.findByRole("button", { name: "Try again" });
+
+  expect(screen.queryByRole("button", { name: /no stamp/ })).toBeNull();
 });
 
 test("disables future days", async () => {
@@ -120,9 +133,7 @@ test.each([
   ["Monday", 2, "MTWTFSS"],
   ["Saturday", 7, "SSMTWTF"]
 ])("follows a device whose week starts on %s", async (_name, firstWeekday, expectedInitials) => {
-  jest
-    .spyOn(requireNativeModule("ExpoLocalization"), "getCalendars")
-    .mockReturnValue([{ firstWeekday }]);
+  useCalendars.mockReturnValue([{ firstWeekday }]);
   openCalendar();
 
   const initials = await screen.findAllByText(/^[SMTWF]$/, { includeHiddenElements: true });

@@ -38,7 +38,7 @@ test("deletes one stamp for good after a confirmation", async () => {
   await pressControl(/^Delete for good: Hill/);
   await pressControl("Delete for good");
 
-  await waitFor(() => expect(screen.queryByText("Hill")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Hill")).not.toBeOnTheScreen());
   expect(await listRecentlyDeletedStamps(diary.database)).toMatchObject([{ caption: "Soup" }]);
 });
 

@@ -27,7 +27,9 @@ async function flipStamp() {
 }
 
 function waitUntilClosed() {
-  return waitFor(() => expect(screen.queryByRole("button", { name: "Close" })).toBeNull());
+  return waitFor(() =>
+    expect(screen.queryByRole("button", { name: "Close" })).not.toBeOnTheScreen()
+  );
 }
 
 /** Opens the viewer, then runs `change(database)` on another device and syncs it. */
@@ -108,7 +110,7 @@ test("keeps the stamp when the deletion is cancelled", async () => {
   await pressControl("Delete");
   await pressControl("Cancel");
 
-  await waitFor(() => expect(screen.queryByText("Delete this stamp?")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Delete this stamp?")).not.toBeOnTheScreen());
   expect(await getStamp(diary.database, stampId)).not.toBeNull();
 });
 
