@@ -37,12 +37,7 @@ export default function CollectionScreen() {
       <IconAction icon={FolderIcon} label="Albums" onPress={() => router.push("/albums")} />
     </TitleHeader>
   );
-  const emptyState =
-    albumId === null ? (
-      <EmptyCollection />
-    ) : (
-      <EmptyAlbum onShowAllStamps={() => setAlbumId(null)} />
-    );
+  const emptyState = albumId === null ? <EmptyCollection /> : <EmptyAlbum albumId={albumId} />;
 
   return (
     <Screen isTab header={header}>

@@ -106,6 +106,13 @@ test("one album", async ({ page, openApp }) => {
   await captureScreen(page, "album-missing");
 });
 
+test("empty album", async ({ page, openApp }) => {
+  await openApp({ path: `/albums/${buildSeedId("album", 0)}`, seed: { stampCount: 1 } });
+
+  await expect(page.getByText("Nothing in this album yet")).toBeVisible();
+  await captureScreen(page, "album-empty");
+});
+
 test("read-only Collection", async ({ page, openApp }) => {
   await openApp({ path: "/collection", seed: { stampCount: 60 }, billing: { status: "expired" } });
 

@@ -27,6 +27,18 @@ test("creates the first album from the empty state", async () => {
   expect(await screen.findByRole("button", { name: "Walks, 0 stamps" })).toBeOnTheScreen();
 });
 
+test("fills an empty album from the stamp picker", async () => {
+  const albumId = await createAlbum(diary.database, "Walks");
+  await addTestStamp(diary, { caption: "Hill" });
+  renderApp(diary.services, `/albums/${albumId}`);
+
+  await pressControl("Choose stamps");
+  await pressControl(/^Hill,/, "checkbox");
+  await pressControl("Add 1 stamp");
+
+  expect(await screen.findByRole("button", { name: /^Hill,/ })).toBeOnTheScreen();
+});
+
 test("explains a link to an album that does not exist", async () => {
   renderApp(diary.services, "/albums/missing");
 

@@ -62,7 +62,7 @@ export default function AlbumScreen() {
       <StampBrowser
         albumId={albumId}
         selection={selection}
-        emptyState={<EmptyAlbum onShowAllStamps={openCollection} />}
+        emptyState={<EmptyAlbum albumId={albumId} />}
       />
     </Screen>
   );
