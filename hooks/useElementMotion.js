@@ -3,6 +3,7 @@ import { getGesturePose } from "../utils/canvasGesture";
 
 // With Reduce Motion on, Reanimated skips these animations.
 const SETTLE_TIMING = { duration: 420, easing: Easing.out(Easing.cubic) };
+const ENTRANCE_TIMING = { duration: 200 };
 const LIFT_TIMING = { duration: 130 };
 
 function arePosesEqual(first, second) {
@@ -11,13 +12,14 @@ function arePosesEqual(first, second) {
 }
 
 /**
- * Returns the shared values `pose` and `lift` (0 to 1) at which to display `element`. It follows
- * the fingers while held, and otherwise animates to its stored pose.
+ * Returns the shared values that display `element`. `pose` follows the fingers while it is held,
+ * and otherwise animates to the stored pose. `lift` and `entrance` go from 0 to 1.
  */
 export function useElementMotion(element, { poses, gesture }, { canvas, isEditable }) {
   const { id, x, y, rotationDeg, scale } = element;
   const pose = useSharedValue({ x, y, rotationDeg, scale });
   const lift = useSharedValue(0);
+  const entrance = useSharedValue(0);
 
   useAnimatedReaction(
     () => {
@@ -27,15 +29,21 @@ export function useElementMotion(element, { poses, gesture }, { canvas, isEditab
       return { isHeld, isMoving: heldPose !== null, targetPose: heldPose ?? poses.get()[id] };
     },
     ({ isHeld, isMoving, targetPose }, previous) => {
+      if (!targetPose) {
+        return;
+      }
+      // The first pose is not animated: `element` is stale until the last gesture's write is read.
+      if (!previous?.targetPose) {
+        pose.set(targetPose);
+        entrance.set(withTiming(1, ENTRANCE_TIMING));
+      } else if (!arePosesEqual(targetPose, previous.targetPose)) {
+        pose.set(isMoving ? targetPose : withTiming(targetPose, SETTLE_TIMING));
+      }
       if (isHeld !== (previous?.isHeld ?? false)) {
         lift.set(withTiming(isHeld ? 1 : 0, LIFT_TIMING));
-      }
-      const previousPose = previous?.targetPose ?? pose.get();
-      if (targetPose && !arePosesEqual(targetPose, previousPose)) {
-        pose.set(isMoving ? targetPose : withTiming(targetPose, SETTLE_TIMING));
       }
     }
   );
 
-  return { pose, lift };
+  return { pose, lift, entrance };
 }

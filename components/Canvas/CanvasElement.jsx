@@ -1,6 +1,5 @@
-import { useEffect } from "react";
 import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { SHADOWS } from "../../constants/theme";
 import { useElementMotion } from "../../hooks/useElementMotion";
 import { describeElement, describePose, listElementActions } from "../../utils/canvasAccessibility";
@@ -10,7 +9,6 @@ import { buildElementBoxStyle } from "./elementStyles";
 
 const LIFT_SCALE_INCREASE = 0.04;
 const ENTRANCE_SCALE_INCREASE = 0.12;
-const ENTRANCE_TIMING = { duration: 220 };
 
 /** One movable element. It takes no touches itself: the canvas finds it by its geometry. */
 export default function CanvasElement({
@@ -23,10 +21,7 @@ export default function CanvasElement({
   onAction
 }) {
   const { canvas, width, height } = viewport;
-  const { pose, lift } = useElementMotion(element, motion, viewport);
-  const entrance = useSharedValue(0);
-
-  useEffect(() => entrance.set(withTiming(1, ENTRANCE_TIMING)), [entrance]);
+  const { pose, lift, entrance } = useElementMotion(element, motion, viewport);
 
   const poseStyle = useAnimatedStyle(() => {
     const scale =

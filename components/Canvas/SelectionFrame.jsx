@@ -1,7 +1,7 @@
 import PencilIcon from "lucide-react-native/icons/pencil";
 import RotateCwIcon from "lucide-react-native/icons/rotate-cw";
 import XIcon from "lucide-react-native/icons/x";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { PAPER_COLORS } from "../../constants/theme";
 import { useElementMotion } from "../../hooks/useElementMotion";
@@ -11,7 +11,7 @@ import SelectionHandle from "./SelectionHandle";
 /** The outline and the handles of the selected element, drawn over the whole canvas. */
 export default function SelectionFrame({ element, size, viewport, motion, onAction }) {
   const { gesture } = motion;
-  const { pose } = useElementMotion(element, motion, viewport);
+  const { pose, entrance } = useElementMotion(element, motion, viewport);
   const isElementHeld = useDerivedValue(
     () => gesture.get().target !== null && gesture.get().hasMoved
   );
@@ -37,9 +37,11 @@ export default function SelectionFrame({ element, size, viewport, motion, onActi
     };
   });
 
+  const entranceStyle = useAnimatedStyle(() => ({ opacity: entrance.get() }));
+
   const handleProps = { pose, size, viewport, isHidden: isElementHeld };
   return (
-    <View pointerEvents="box-none" style={styles.overlay}>
+    <Animated.View pointerEvents="box-none" style={[styles.overlay, entranceStyle]}>
       <Animated.View pointerEvents="none" style={[styles.outline, outlineStyle]} />
       <SelectionHandle
         {...handleProps}
@@ -64,7 +66,7 @@ export default function SelectionFrame({ element, size, viewport, motion, onActi
           onPress={() => onAction("editText")}
         />
       )}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -5,6 +5,8 @@ import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { useActionMenu } from "../../hooks/useActionMenu";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
 import { useGalleryActions } from "../../hooks/useGalleryActions";
+import { usePictureSharing } from "../../hooks/usePictureSharing";
+import { usePrinting } from "../../hooks/usePrinting";
 import { useScrapbookPages } from "../../hooks/useScrapbookPages";
 import { navigateBack } from "../../utils/navigation";
 import ActionButton from "../common/ActionButton";
@@ -16,6 +18,8 @@ import PageEditor from "./PageEditor";
 
 export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
   const showActionMenu = useActionMenu();
+  const { sharePage } = usePictureSharing();
+  const { printScrapbook } = usePrinting();
   const { buildMenuActions } = useGalleryActions("scrapbook");
   const pages = useScrapbookPages(id, pageIds);
   const hasPages = pageIds.length > 0;
@@ -28,6 +32,8 @@ export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
     });
     const actions = hasPages
       ? [
+          { label: "Share page", onPress: () => sharePage(id, pages.pageId) },
+          { label: "Print scrapbook", onPress: () => printScrapbook(id) },
           renameAction,
           { label: "Delete page", isDestructive: true, onPress: pages.requestPageDeletion },
           deleteAction

@@ -1,6 +1,7 @@
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import PinIcon from "lucide-react-native/icons/pin";
 import PlusIcon from "lucide-react-native/icons/plus";
+import ShareIcon from "lucide-react-native/icons/share";
 import ShuffleIcon from "lucide-react-native/icons/shuffle";
 import { StyleSheet } from "react-native";
 import { useDatabase } from "../../contexts/DatabaseContext";
@@ -9,6 +10,7 @@ import { useActionMenu } from "../../hooks/useActionMenu";
 import { useCanvasEditor } from "../../hooks/useCanvasEditor";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
 import { useGalleryActions } from "../../hooks/useGalleryActions";
+import { usePictureSharing } from "../../hooks/usePictureSharing";
 import { useStampPicker } from "../../hooks/useStampPicker";
 import { useUndoHistory } from "../../hooks/useUndoHistory";
 import { calculateWallStampRatio, WALL_CANVAS } from "../../utils/canvasGeometry";
@@ -26,6 +28,7 @@ export default function WallBoard({ wall: { id, name, items } }) {
   const database = useDatabase();
   const requestStampIds = useStampPicker();
   const showActionMenu = useActionMenu();
+  const { shareWall } = usePictureSharing();
   const { buildMenuActions } = useGalleryActions("wall");
   const { canUndo, runEdit, undoLastEdit } = useUndoHistory();
   const editor = useCanvasEditor("wallItem", items, runEdit);
@@ -72,6 +75,12 @@ export default function WallBoard({ wall: { id, name, items } }) {
 
   const header = (
     <BarHeader title={name}>
+      <IconAction
+        icon={ShareIcon}
+        label="Share wall"
+        disabled={isEmpty}
+        onPress={() => shareWall(id)}
+      />
       <IconAction icon={EllipsisIcon} label="Wall options" onPress={showMenu} />
     </BarHeader>
   );
