@@ -10,7 +10,9 @@ import WelcomeCollage from "../components/Welcome/WelcomeCollage";
 import { GUTTERS, MAX_CONTENT_WIDTH } from "../constants/theme";
 import { useSession } from "../contexts/SessionContext";
 import { useAsyncAction } from "../hooks/useAsyncAction";
+import { useContentWidth } from "../hooks/useContentWidth";
 
+const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
 const NOTICES_BY_STATUS = {
   refused: "Your session ended. Your stamps are safe on this phone, so just sign in again.",
   deleted: "Your account and diary have been deleted. Thank you for trying Stamplet."
@@ -20,6 +22,7 @@ export default function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const { status, signIn } = useSession();
   const { runAction, isRunning, error } = useAsyncAction(signIn);
+  const isNarrow = useContentWidth() < MIN_WIDTH_FOR_DISPLAY_TITLE;
   const notice = NOTICES_BY_STATUS[status];
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -28,7 +31,7 @@ export default function WelcomeScreen() {
         <AppText variant="eyebrow" color="primary">
           Stamplet
         </AppText>
-        <AppText role="heading" variant="display" style={styles.title}>
+        <AppText role="heading" variant={isNarrow ? "title" : "display"} style={styles.title}>
           One small stamp for every day
         </AppText>
         {notice ? (

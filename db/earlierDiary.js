@@ -6,10 +6,15 @@ import { eraseMarkedDiaries, markDiaryForErasure } from "./localDiaries";
 import { listDiaryRecords, mergeRecords } from "./mergeRecords";
 import { listRecordsByColumn } from "./recordRows";
 
-async function readDiaryRecords(services, userId) {
+async function readDiary(services, userId) {
   const database = await openDatabase(services, userId);
   try {
-    return await listDiaryRecords(database);
+    const rows = await database.listRows(
+      `SELECT id, photo_local_uri AS photoLocalUri, thumbnail_local_uri AS thumbnailLocalUri
+       FROM stamps`
+    );
+    const pathsByStampId = new Map(rows.map(({ id, ...paths }) => [id, paths]));
+    return { records: await listDiaryRecords(database), pathsByStampId };
   } finally {
     await database.close();
   }
@@ -29,7 +34,7 @@ async function deleteUncommittedPhotos(database, photoStorage, records) {
 
 async function copyPhotos(photoStorage, sourcePaths, targetPaths) {
   for (const [key, sourcePath] of Object.entries(sourcePaths)) {
-    if (await photoStorage.hasFile(sourcePath)) {
+    if (sourcePath !== null && (await photoStorage.hasFile(sourcePath))) {
       await photoStorage.writeBytes(targetPaths[key], await photoStorage.readBytes(sourcePath));
     }
   }
@@ -47,13 +52,13 @@ export async function eraseEarlierDiary(services, earlierUserId) {
  */
 export async function mergeEarlierDiary(services, database, earlierUserId, onProgress) {
   const { photoStorage } = services;
-  const records = await readDiaryRecords(services, earlierUserId);
+  const { records, pathsByStampId } = await readDiary(services, earlierUserId);
   await deleteUncommittedPhotos(database, photoStorage, records);
   await mergeRecords(database, photoStorage, {
     records,
     storePhotos(stampId, paths, progress) {
       onProgress(progress);
-      return copyPhotos(photoStorage, buildPhotoPaths(earlierUserId, stampId), paths);
+      return copyPhotos(photoStorage, pathsByStampId.get(stampId), paths);
     }
   });
   await eraseEarlierDiary(services, earlierUserId);

@@ -53,6 +53,18 @@ test("adds each stamp as pending, with its photo and without its remote key", as
   expect(await database.getRow("SELECT sync_state FROM stamps")).toEqual({ sync_state: "pending" });
 });
 
+test("adds a stamp whose full photo was never downloaded, with its thumbnail", async () => {
+  const { services, database, earlierUserId, stampId, paths, mergeDiary } = await createDiaries();
+  const earlierDatabase = await openDatabase(services, earlierUserId);
+  await earlierDatabase.write((transaction) =>
+    transaction.execute("UPDATE stamps SET photo_local_uri = NULL")
+  );
+
+  await mergeDiary();
+
+  expect(await getStamp(database, stampId)).toMatchObject({ ...paths, photoLocalUri: null });
+});
+
 test("gives the signature the new user id", async () => {
   const { database, mergeDiary } = await createDiaries();
 

@@ -16,23 +16,34 @@ const LAYOUT = {
     { photo: dogsPhoto, x: 175, y: 92, size: 140, rotationDeg: 0 }
   ]
 };
-const MAX_CARD_TO_WINDOW_HEIGHT_RATIO = 0.22;
+// The height that the Paywall needs for its header, text, both plans and its button.
+const RESERVED_HEIGHT = 640;
+const MIN_CARD_HEIGHT = 90;
 
+/** Takes the height that the Paywall can spare, and is absent on a short screen. */
 export default function MembershipCollage() {
   const { colors } = useTheme();
   const contentWidth = useContentWidth();
-  const { height } = useWindowDimensions();
+  const maxHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  if (maxHeight < MIN_CARD_HEIGHT) {
+    return null;
+  }
   return (
     <View style={[styles.card, { backgroundColor: colors.sheet }]}>
       <StampCollage
         layout={LAYOUT}
         maxWidth={contentWidth - 2 * GUTTERS.card}
-        maxHeight={height * MAX_CARD_TO_WINDOW_HEIGHT_RATIO}
+        maxHeight={maxHeight}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", marginHorizontal: GUTTERS.card, borderRadius: RADII.card }
+  card: {
+    alignItems: "center",
+    marginBottom: 20,
+    marginHorizontal: GUTTERS.card,
+    borderRadius: RADII.card
+  }
 });

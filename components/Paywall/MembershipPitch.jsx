@@ -44,7 +44,7 @@ export default function MembershipPitch({ title, subtitle }) {
 }
 
 const styles = StyleSheet.create({
-  text: { alignItems: "center", gap: 4, paddingHorizontal: GUTTERS.card, paddingTop: 20 },
+  text: { alignItems: "center", gap: 4, paddingHorizontal: GUTTERS.card },
   centered: { textAlign: "center" },
   benefits: { maxWidth: "100%", gap: 10, marginTop: 10 },
   benefit: { flexDirection: "row", alignItems: "center", gap: 14 },

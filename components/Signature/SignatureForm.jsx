@@ -18,13 +18,17 @@ import ErrorMessage from "../common/ErrorMessage";
 import NoticeCard from "../common/NoticeCard";
 import SignaturePad from "./SignaturePad";
 
-const MAX_PAD_TO_WINDOW_HEIGHT_RATIO = 0.42;
+// The height of the text above the pad and of the buttons below it.
+const RESERVED_HEIGHT = 365;
+const MIN_PAD_SIZE = 200;
 
 /** The pad with Clear and Save, below `children`. Calls `onSaved` once the signature is stored. */
 export default function SignatureForm({ onSaved, children }) {
   const database = useDatabase();
   const contentWidth = useContentWidth();
   const { height } = useWindowDimensions();
+  const maxPadHeight = Math.max(height - RESERVED_HEIGHT, MIN_PAD_SIZE);
+  const padSize = Math.min(contentWidth - 2 * GUTTERS.card, maxPadHeight);
   const [strokes, setStrokes] = useState([]);
   const isEmpty = strokes.length === 0;
   const saving = useAsyncAction(async () => {
@@ -37,7 +41,7 @@ export default function SignatureForm({ onSaved, children }) {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>{children}</View>
         <SignaturePad
-          size={Math.min(contentWidth - 2 * GUTTERS.card, height * MAX_PAD_TO_WINDOW_HEIGHT_RATIO)}
+          size={padSize}
           strokes={strokes}
           onStroke={(stroke) => setStrokes((current) => appendStroke(current, stroke))}
         />

@@ -49,7 +49,7 @@ export default function WelcomeCollage() {
 const styles = StyleSheet.create({
   band: {
     flexGrow: 1,
-    minHeight: 200,
+    minHeight: 190,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card
   },
