@@ -2,30 +2,25 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 const CHANNEL_ID = "daily-reminder";
+const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
 
-function buildTrigger(date) {
+function buildTrigger({ localTime, time }) {
   // A calendar trigger without a time zone follows the phone's zone while the app is closed.
   // Android has only absolute times, which the app corrects when it next opens.
   if (Platform.OS === "ios") {
-    return {
-      type: Notifications.SchedulableTriggerInputTypes.CALENDAR,
-      year: date.getFullYear(),
-      month: date.getMonth() + 1,
-      day: date.getDate(),
-      hour: date.getHours(),
-      minute: date.getMinutes()
-    };
+    const [year, month, day, hour, minute] = localTime.match(/\d+/g).map(Number);
+    return { type: CALENDAR, year, month, day, hour, minute };
   }
-  return { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID };
+  return { type: DATE, date: time, channelId: CHANNEL_ID };
 }
 
 async function replaceSchedule(reminders) {
   await Notifications.cancelAllScheduledNotificationsAsync();
   await Notifications.dismissAllNotificationsAsync();
-  for (const { time, title, body } of reminders) {
+  for (const reminder of reminders) {
     await Notifications.scheduleNotificationAsync({
-      content: { title, body },
-      trigger: buildTrigger(new Date(time))
+      content: { title: reminder.title, body: reminder.body },
+      trigger: buildTrigger(reminder)
     });
   }
 }
@@ -50,7 +45,7 @@ export const notifications = {
     return granted;
   },
 
-  /** Replaces all scheduled notifications with `reminders`: [{ time, title, body }]. */
+  /** Replaces all scheduled notifications with `reminders`, a result of `planReminders`. */
   scheduleReminders(reminders) {
     // Overlapping replacements would interleave and leave notifications of both.
     const result = queueTail.then(() => replaceSchedule(reminders));

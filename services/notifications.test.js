@@ -16,14 +16,16 @@ jest.mock("expo-notifications", () => {
   };
 });
 
+const TIME = Date.parse("2027-03-14T20:30:00Z");
+
 function buildReminder(title) {
-  return { time: new Date(2027, 2, 14, 20, 30).getTime(), title, body: "Body" };
+  return { localTime: "2027-03-14T20:30", time: TIME, title, body: "Body" };
 }
 
 test("schedules with the trigger type that the platform supports", async () => {
   const expectedTrigger = Platform.select({
     ios: { type: "calendar", year: 2027, month: 3, day: 14, hour: 20, minute: 30 },
-    android: { type: "date", date: new Date(2027, 2, 14, 20, 30), channelId: "daily-reminder" }
+    android: { type: "date", date: TIME, channelId: "daily-reminder" }
   });
 
   await notifications.scheduleReminders([buildReminder("Title")]);

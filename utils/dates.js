@@ -4,19 +4,42 @@ import { format } from "date-fns/format";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
+const LOCAL_TIME_FORMAT = {
+  year: "numeric",
+  month: "2-digit",
+  day: "2-digit",
+  hour: "2-digit",
+  minute: "2-digit",
+  hourCycle: "h23"
+};
+
 /** Returns the device's local date at `instant` (a Date or epoch milliseconds). */
 export function toDayDate(instant) {
   return lightFormat(instant, "yyyy-MM-dd");
 }
 
 /**
- * Returns today's dayDate in the device's current time zone. Hermes keeps the UTC offset that it read
- * at launch for Date's local getters, but its locale formatting asks the system on each call.
+ * Returns the device's local time at `instant` as "YYYY-MM-DDTHH:mm". Hermes keeps the UTC offset
+ * that it read at launch for Date's local getters, but its locale formatting asks the system on each
+ * call, so this follows a time zone change.
  */
+function formatLocalTime(instant) {
+  const text = new Date(instant).toLocaleString("en-GB", LOCAL_TIME_FORMAT);
+  const [day, month, year, hour, minute] = text.match(/\d+/g);
+  return `${year}-${month}-${day}T${hour}:${minute}`;
+}
+
+/** Returns today's dayDate in the device's current time zone. */
 export function getCurrentDayDate(clock) {
-  const options = { year: "numeric", month: "2-digit", day: "2-digit" };
-  const [month, day, year] = new Date(clock.now()).toLocaleDateString("en-US", options).split("/");
-  return `${year}-${month}-${day}`;
+  return formatLocalTime(clock.now()).slice(0, 10);
+}
+
+/** Returns the epoch milliseconds at which the device's current time zone reads `localTime`. */
+export function convertLocalTimeToInstant(localTime) {
+  const getOffsetMs = (instant) => Date.parse(`${formatLocalTime(instant)}Z`) - instant;
+  const utcInstant = Date.parse(`${localTime}Z`);
+  // The first estimate can fall on the other side of a daylight-saving change.
+  return utcInstant - getOffsetMs(utcInstant - getOffsetMs(utcInstant));
 }
 
 /** Returns the start of `dayDate` in local time; `new Date(dayDate)` would parse it as UTC. */

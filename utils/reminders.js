@@ -1,5 +1,4 @@
-import { set } from "date-fns/set";
-import { addDaysToDayDate, parseDayDate, toDayDate } from "./dates";
+import { addDaysToDayDate, convertLocalTimeToInstant, getCurrentDayDate } from "./dates";
 
 // iOS keeps at most 64 scheduled notifications. After this many days without a visit they stop.
 const SCHEDULED_DAY_COUNT = 30;
@@ -12,20 +11,23 @@ export const REMINDER_TEXT = {
   body: "One photo is all it takes."
 };
 
-export function getReminderTime({ hour, minute }, dayDate) {
-  return set(parseDayDate(dayDate), { hours: hour, minutes: minute });
+/** Returns the reminder's local time on `dayDate` as "YYYY-MM-DDTHH:mm". */
+export function getReminderLocalTime(reminder, dayDate) {
+  return `${dayDate}T${formatReminderTime(reminder, true)}`;
 }
 
-/** Returns { time, title, body } for each coming day that is not in `stampedDayDates`. */
-export function planReminders(reminder, stampedDayDates, now) {
-  if (!reminder.isEnabled) {
-    return [];
-  }
-  const today = toDayDate(now);
+/** Returns { localTime, time, title, body } for each coming day not in `stampedDayDates`. */
+export function planReminders(reminder, stampedDayDates, clock) {
+  const today = getCurrentDayDate(clock);
   return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, index) => addDaysToDayDate(today, index))
     .filter((dayDate) => !stampedDayDates.includes(dayDate))
-    .map((dayDate) => ({ time: getReminderTime(reminder, dayDate).getTime(), ...REMINDER_TEXT }))
-    .filter(({ time }) => time > now);
+    .map((dayDate) => getReminderLocalTime(reminder, dayDate))
+    .map((localTime) => ({
+      localTime,
+      time: convertLocalTimeToInstant(localTime),
+      ...REMINDER_TEXT
+    }))
+    .filter(({ time }) => time > clock.now());
 }
 
 export function formatReminderTime({ hour, minute }, uses24HourClock) {

@@ -1,3 +1,4 @@
+import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import Screen from "../../components/common/Screen";
@@ -11,7 +12,7 @@ import { useNotificationPermission } from "../../hooks/useNotificationPermission
 import { usePermissionExplanation } from "../../hooks/usePermissionExplanation";
 import { useReminderTimeLabel } from "../../hooks/useReminderTimeLabel";
 import { useToday } from "../../hooks/useToday";
-import { getReminderTime } from "../../utils/reminders";
+import { getReminderLocalTime } from "../../utils/reminders";
 
 export default function ReminderScreen() {
   const { reminder, updateReminder } = useReminder();
@@ -61,7 +62,7 @@ export default function ReminderScreen() {
         <DateTimeSheet
           title="Remind me at"
           mode="time"
-          value={getReminderTime(reminder, today)}
+          value={parseISO(getReminderLocalTime(reminder, today))}
           onClosed={applyTime}
         />
       )}

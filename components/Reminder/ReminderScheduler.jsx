@@ -17,7 +17,7 @@ export default function ReminderScheduler({ reminder }) {
     }
     async function updateSchedule() {
       const isPermitted = reminder.isEnabled && (await notifications.hasPermission());
-      const reminders = isPermitted ? planReminders(reminder, stampedDayDates, clock.now()) : [];
+      const reminders = isPermitted ? planReminders(reminder, stampedDayDates, clock) : [];
       const json = JSON.stringify(reminders);
       if (json !== scheduledJsonRef.current) {
         scheduledJsonRef.current = json;

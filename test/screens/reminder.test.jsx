@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createAccountStorage } from "../../utils/accountStorage";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { pickDateTime } from "../helpers/pickDateTime";
@@ -73,6 +73,16 @@ test("follows a time zone change", async () => {
   await expectNextReminder(services, "2027-03-14T20:00:00+09:00");
 });
 
+test("cancels the schedule when it is switched off", async () => {
+  const { services } = await createDiaryWithReminder();
+  renderApp(services, "/reminder");
+  await expectNextReminder(services, "2027-03-14T20:00:00");
+
+  await pressControl("Remind me", "switch");
+
+  await waitFor(() => expect(services.notifications.reminders).toEqual([]));
+});
+
 test("opens Today when the reminder is tapped", async () => {
   const { services } = await createDiaryWithReminder();
   renderApp(services);
@@ -89,8 +99,7 @@ test("stops at sign-out", async () => {
   await expectNextReminder(services, "2027-03-14T20:00:00");
 
   await pressControl("Sign out");
-  await screen.findByRole("heading", { name: /Sign out/ });
-  await fireEventAsync.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
+  await pressControl("Yes, sign out");
 
   await waitFor(() => expect(services.notifications.reminders).toEqual([]));
 });
