@@ -22,16 +22,17 @@ const SHEET_PHOTO_SIDE_PX = 480;
 const PAGE_WIDTH_PX = 1500;
 const MAX_STAMPS_ON_SMALL_SHEET = 9;
 // UTF-8 length approximates printed width: a CJK character or an emoji has more bytes and is wider.
-const MAX_FULL_SIZE_CAPTION_BYTES = 70;
+const MAX_FULL_SIZE_CAPTION_BYTES = 90;
 
 // iOS and Android map CSS pixels to points differently, so every length is relative to the paper's
 // width (cqw). The paper is slightly shorter than A4, so that rounding never adds a blank page.
+// Chromium prints blank pages if an absolutely positioned element is a query container.
 const PRINT_CSS = `
 @page { size: A4; margin: 0; }
 body { color: ${LIGHT_COLORS.text}; }
 .paper-page { container-type: inline-size; position: relative; aspect-ratio: 210 / 293; overflow: hidden; break-inside: avoid; }
 .paper-page + .paper-page { break-before: page; }
-.sheet { position: absolute; inset: 6cqw 6cqw 9cqw; padding: 4cqw 4cqw 2cqw; display: flex; flex-direction: column; border-radius: 3.5cqw; background: ${LIGHT_COLORS.sheet}; }
+.sheet { height: 124.5cqw; margin: 6cqw 6cqw 0; padding: 4cqw 4cqw 2cqw; display: flex; flex-direction: column; border-radius: 3.5cqw; background: ${LIGHT_COLORS.sheet}; }
 .sheet header { display: flex; align-items: baseline; justify-content: space-between; padding: 0 1cqw 1.6cqw; margin-bottom: 3cqw; border-bottom: 0.15cqw solid ${LIGHT_COLORS.accent}; }
 .sheet h1 { font-size: 4.6cqw; }
 .sheet header p { font-size: 1.6cqw; color: ${LIGHT_COLORS.textMuted}; }
@@ -39,9 +40,9 @@ body { color: ${LIGHT_COLORS.text}; }
 figure { container-type: inline-size; }
 figure .stamp { width: 84%; margin: 0 auto 7cqw; }
 .number { font-size: 5.6cqw; color: ${LIGHT_COLORS.textMuted}; }
-.caption { margin-top: 1.5cqw; font-size: 7.4cqw; line-height: 1.2; }
+.caption { margin-top: 1.5cqw; font-size: 7cqw; line-height: 1.2; }
 .long .caption { font-size: 5.4cqw; line-height: 1.15; }
-.paper-page > .canvas { position: absolute; top: 6cqw; left: 6cqw; right: 6cqw; }
+.paper-page > .canvas { margin: 6cqw 6cqw 0; }
 footer { position: absolute; left: 8cqw; right: 8cqw; bottom: 4.4cqw; display: flex; justify-content: space-between; gap: 4cqw; font: 600 1.6cqw var(--serif); color: ${LIGHT_COLORS.textMuted}; }
 footer :last-child { flex: none; }
 `;

@@ -3,7 +3,6 @@ import { MAX_PHOTO_SIDE_PX } from "../../constants/limits";
 import { formatDayDate } from "../../utils/dates";
 import { formatCount } from "../../utils/text";
 
-const MAX_LISTED_DATES = 3;
 const USE_ORIGINAL = "Try the archive just as Stamplet exported it.";
 
 /** Uses decimal units, as the phone's own file browser does. */
@@ -47,12 +46,13 @@ export function describeArchiveError(error) {
     : "We couldn’t read or save a file. Check your phone’s free space, then try again.";
 }
 
+/** `dayDates` is in ascending order. */
 export function describeMissingPhotos(dayDates) {
-  const listedDates = dayDates.slice(0, MAX_LISTED_DATES).map((date) => formatDayDate(date));
-  const otherCount = dayDates.length - listedDates.length;
-  const list = listedDates.join(", ") + (otherCount > 0 ? ` and ${otherCount} more` : "");
-  const verb = dayDates.length === 1 ? "isn’t" : "aren’t";
-  return `${formatCount(dayDates.length, "photo")} ${verb} on this phone, so the archive has only the caption and date for ${list}.`;
+  const [first, last] = [dayDates[0], dayDates.at(-1)].map((dayDate) => formatDayDate(dayDate));
+  const period = first === last ? `from ${first}` : `between ${first} and ${last}`;
+  return dayDates.length === 1
+    ? `1 photo ${period} isn’t on this phone, so its stamp was packed without it.`
+    : `${formatCount(dayDates.length, "photo")} ${period} aren’t on this phone, so their stamps were packed without them.`;
 }
 
 export function describeImport({ addedStampCount, changedRecordCount, addedPhotoCount }) {

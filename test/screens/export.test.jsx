@@ -67,7 +67,7 @@ describe("export", () => {
 
     await pressControl("Export my diary");
 
-    expect(await screen.findByText(/1 photo isn’t on this phone.*14 March 2027/)).toBeOnTheScreen();
+    expect(await screen.findByText(/1 photo from 14 March 2027 isn’t on this phone/)).toBeOnTheScreen();
   });
 
   test("offers to download the remaining photos on a metered network", async () => {
