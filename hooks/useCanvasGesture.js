@@ -1,9 +1,8 @@
 import * as Haptics from "expo-haptics";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useDatabase } from "../contexts/DatabaseContext";
 import {
   addTouch,
   getGesturePose,
@@ -11,6 +10,7 @@ import {
   moveTouches,
   removeTouch
 } from "../utils/canvasGesture";
+import { useQueryPause } from "./useQueryPause";
 
 function mapPosesById(elements) {
   return Object.fromEntries(
@@ -30,25 +30,18 @@ function playLiftHaptic() {
  * Returns the gesture for a GestureDetector, and the `motion` that `useElementMotion` displays.
  */
 export function useCanvasGesture(elements, scene, onGestureEnd) {
-  const database = useDatabase();
+  const { pauseQueries, resumeQueriesAfter } = useQueryPause();
   const poses = useSharedValue(mapPosesById(elements));
   const gesture = useSharedValue(IDLE_GESTURE);
-  const [resumeCallbacks] = useState(() => []);
 
   useEffect(() => poses.set(mapPosesById(elements)), [poses, elements]);
-  useEffect(() => () => resumeCallbacks.splice(0).forEach((resume) => resume()), [resumeCallbacks]);
 
-  function pauseQueries() {
-    resumeCallbacks.push(database.pauseNotifications());
-  }
-
-  async function finishGesture(finalGesture, pose) {
-    const pendingCallbacks = resumeCallbacks.splice(0);
-    const isSaved = await onGestureEnd(finalGesture, pose);
-    if (isSaved === false) {
-      poses.set(mapPosesById(elements));
-    }
-    pendingCallbacks.forEach((resume) => resume());
+  function finishGesture(finalGesture, pose) {
+    resumeQueriesAfter(async () => {
+      if ((await onGestureEnd(finalGesture, pose)) === false) {
+        poses.set(mapPosesById(elements));
+      }
+    });
   }
 
   // One recognizer on the whole canvas: Android delivers no touch outside a parent's bounds, and
