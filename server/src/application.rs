@@ -1,4 +1,5 @@
 use std::net::SocketAddr;
+use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::dev::Server;
@@ -22,6 +23,9 @@ use crate::telemetry::RequestSpan;
 use crate::time::Clock;
 
 const CORS_MAX_AGE_SECONDS: usize = 3600;
+/// Longer than the usual 60 seconds of a proxy, so that the proxy closes an idle connection first
+/// and never sends a request on one that the server is closing.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 
 /// A server instance that is bound to its address and ready to run.
 pub struct Application {
@@ -39,7 +43,7 @@ impl Application {
             secret_keys: settings.secret_keys,
             mailer: settings.mailer,
             media_store: settings.media_store,
-            photo_processor: PhotoProcessor::default(),
+            photo_processor: PhotoProcessor::new()?,
             change_hub: ChangeHub::default(),
             redirect_uris: settings.redirect_uris,
             trusted_proxies: settings.trusted_proxies,
@@ -94,6 +98,7 @@ fn bind_server(
             .wrap(TracingLogger::<RequestSpan>::new())
     })
     .shutdown_signal(shutdown.cancelled_owned())
+    .keep_alive(KEEP_ALIVE_TIMEOUT)
     .tcp_nodelay(true)
     .bind(bind_address)?;
     let address = server.addrs()[0];

@@ -1,18 +1,18 @@
-use std::io::{Cursor, Read};
-use std::sync::Arc;
+use std::io::Cursor;
 
 use actix_multipart::form::tempfile::TempFile;
 use anyhow::Context;
 use image::codecs::jpeg::{JpegDecoder, JpegEncoder};
 use image::{ImageDecoder, ImageEncoder, ImageFormat};
-use tokio::sync::Semaphore;
+use rayon::{ThreadPool, ThreadPoolBuilder};
+use tokio::sync::oneshot;
 
 use crate::error::ApiError;
 
 const MAX_PHOTO_SIDE: u32 = 1600;
 const THUMBNAIL_SIDE: u32 = 400;
 const THUMBNAIL_QUALITY: u8 = 80;
-const MAX_CONCURRENT_DECODES: usize = 2;
+const DECODER_THREAD_COUNT: usize = 2;
 const START_OF_SCAN_MARKER: [u8; 2] = [0xFF, 0xDA];
 const END_OF_IMAGE_MARKER: [u8; 2] = [0xFF, 0xD9];
 const INVALID_JPEG: ApiError =
@@ -24,39 +24,40 @@ pub struct Photo {
     pub thumbnail: Vec<u8>,
 }
 
-/// Runs image work on blocking threads, a few photos at a time. Waiting uploads stay on disk, so
-/// their number does not affect memory.
-pub struct PhotoProcessor(Arc<Semaphore>);
+/// Runs image work on its own threads. Waiting uploads stay on disk, so their number does not
+/// affect memory. Tokio's blocking pool would spread the work over many threads, and the allocator
+/// keeps a decoded photo's worth of memory for each thread that has decoded one.
+pub struct PhotoProcessor(ThreadPool);
 
-impl Default for PhotoProcessor {
-    fn default() -> Self {
-        Self(Arc::new(Semaphore::new(MAX_CONCURRENT_DECODES)))
+impl PhotoProcessor {
+    pub fn new() -> anyhow::Result<Self> {
+        let pool = ThreadPoolBuilder::new()
+            .num_threads(DECODER_THREAD_COUNT)
+            // Without a handler, a panic in the decoder aborts the process.
+            .panic_handler(|_| tracing::error!("photo processing panicked"))
+            .build()?;
+        Ok(Self(pool))
+    }
+
+    pub async fn process_upload(&self, upload: TempFile) -> Result<Photo, ApiError> {
+        let (sender, receiver) = oneshot::channel();
+        self.0.spawn(move || {
+            // An error means that the request was cancelled.
+            let _ = sender.send(read_photo(&upload));
+        });
+        receiver
+            .await
+            .context("photo processing ended without a result")?
     }
 }
 
-impl PhotoProcessor {
-    pub async fn process_upload(&self, upload: TempFile) -> Result<Photo, ApiError> {
-        let permit = self
-            .0
-            .clone()
-            .acquire_owned()
-            .await
-            .context("the semaphore is closed")?;
-        let task = tokio::task::spawn_blocking(move || {
-            // The task owns the permit, because it continues when the request is cancelled.
-            let _permit = permit;
-            let mut original = Vec::with_capacity(upload.size);
-            let mut file = upload.file.reopen().context("cannot open the upload")?;
-            file.read_to_end(&mut original)
-                .context("cannot read the upload")?;
-            let thumbnail = create_thumbnail(&original)?;
-            Ok(Photo {
-                original,
-                thumbnail,
-            })
-        });
-        task.await.context("photo processing panicked")?
-    }
+fn read_photo(upload: &TempFile) -> Result<Photo, ApiError> {
+    let original = std::fs::read(&upload.file).context("cannot read the upload")?;
+    let thumbnail = create_thumbnail(&original)?;
+    Ok(Photo {
+        original,
+        thumbnail,
+    })
 }
 
 /// Validates `jpeg` and returns an upright JPEG of at most `THUMBNAIL_SIDE` pixels a side.
