@@ -21,7 +21,6 @@ export function useActionMenu() {
         tintColor: colors.text,
         userInterfaceStyle: isDark ? "dark" : "light",
         // iOS shows its own sheet and ignores the remaining options.
-        useModal: true,
         destructiveColor: colors.danger,
         titleTextStyle: { ...TEXT_VARIANTS.heading, color: colors.text },
         textStyle: TEXT_VARIANTS.body,
