@@ -37,7 +37,7 @@ test("a new stamp is on Today and in the Collection after a restart", async ({
 
   await relaunchApp(page);
 
-  const photo = getButton(page, /^Rainy walk/).locator("img");
+  const photo = getButton(page, /^Rainy walk/).locator("img[src*='/photos/']");
   await expect(photo).toHaveJSProperty("complete", true);
   await expect(photo).not.toHaveJSProperty("naturalWidth", 0);
   await expect(await openCollection(page)).toBeVisible();
@@ -115,4 +115,17 @@ test("a stamp for a past day fills that day's slot", async ({ page, openApp }) =
   await getButton(page, "Save stamp").tap();
 
   await expect(getButton(page, "Friday 12 March 2027, 1 stamp")).toBeVisible();
+});
+
+test("the caption and Save stay visible in the space above a keyboard", async ({
+  page,
+  openApp
+}) => {
+  await openApp();
+  await openEditor(page);
+
+  await page.setViewportSize({ width: 320, height: 310 });
+
+  await expect(page.getByLabel("Caption")).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, "Save stamp")).toBeInViewport({ ratio: 1 });
 });

@@ -11,7 +11,7 @@ import {
 import { playStampHaptic } from "../utils/haptics";
 
 // The editor is still sliding away during this delay.
-const DROP_DELAY_MS = 160;
+const DROP_DELAY_MS = 100;
 const DROP_SPRING = { stiffness: 260, damping: 17, mass: 1 };
 // The spring first reaches the sheet after about 130 ms, and the postmark strikes 150 ms later.
 const STRIKE_DELAY_MS = DROP_DELAY_MS + 130 + 150;
