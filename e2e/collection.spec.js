@@ -29,6 +29,16 @@ test("the number of mounted stamps stays bounded across ten years", async ({ pag
   }
 });
 
+test("a covered Collection mounts no further stamps", async ({ page, openApp }) => {
+  await openApp({ path: "/collection", seed: {} });
+  await expect(page.getByText("No. 1 / Mar")).toBeVisible();
+
+  await page.getByRole("button", { name: "Albums" }).tap();
+  await expect(page.getByRole("button", { name: "Options for Pets" })).toBeVisible();
+
+  expect(await page.getByText(/^No\. \d+/).count()).toBeLessThan(MAX_MOUNTED_STAMP_COUNT);
+});
+
 test("with Reduce Motion the viewer opens and closes", async ({ page, openApp }) => {
   await page.emulateMedia({ reducedMotion: "reduce" });
   await openApp({

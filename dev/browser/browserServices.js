@@ -1,6 +1,7 @@
 import { appSwitcher, biometrics } from "./appLock";
 import { archivePicker } from "./archivePicker";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
+import { preserveCoveredScreenLayout } from "./coveredScreens";
 import { network } from "./network";
 import { notifications } from "./notifications";
 import { openSystemSettings } from "./openSystemSettings";
@@ -12,6 +13,7 @@ import { tokenStorage } from "./tokenStorage";
 
 /** Returns stand-ins for the device services that have no web implementation. */
 export async function createBrowserServices() {
+  preserveCoveredScreenLayout();
   await startFileWorker();
   return {
     appSwitcher,
