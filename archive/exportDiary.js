@@ -1,6 +1,6 @@
 import { listStampPhotos } from "../db/diaryOverview";
 import { listDiaryRecords } from "../db/mergeRecords";
-import { toDayDate } from "../utils/dates";
+import { getCurrentDayDate } from "../utils/dates";
 import { ArchiveError, requireFreeSpace, throwIfCancelled } from "./archiveError";
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT, MAX_MANIFEST_BYTES } from "./archiveLimits";
 import { writeDiaryPage } from "./diaryPage";
@@ -49,7 +49,7 @@ async function validateArchiveSize(sharing, records, photos) {
 }
 
 async function writeEntries(services, database, zip, plan, { signal, onProgress }) {
-  const { records, photos, exportedAt } = plan;
+  const { records, photos, exportedAt, exportDayDate } = plan;
   const photoPaths = new Map(photos.map(({ id, archivePath }) => [id, archivePath]));
   await zip.addTextEntry(MANIFEST_PATH, (writeText) =>
     writeManifest({ records, photoPaths, exportedAt, signal }, (text) => {
@@ -57,7 +57,7 @@ async function writeEntries(services, database, zip, plan, { signal, onProgress 
       requireAtMost(`size of ${MANIFEST_PATH}`, writeText(text), MAX_MANIFEST_BYTES);
     })
   );
-  const pageOptions = { photoPaths, exportDayDate: toDayDate(exportedAt) };
+  const pageOptions = { photoPaths, exportDayDate };
   await zip.addTextEntry("index.html", (writeText) =>
     writeDiaryPage(services, database, pageOptions, (text) => {
       throwIfCancelled(signal);
@@ -86,7 +86,8 @@ export async function exportDiary(services, database, options = {}) {
   const photos = await planPhotos(services.photoStorage, stamps);
   await validateArchiveSize(services.sharing, records, photos);
 
-  const fileName = `Stamplet diary ${toDayDate(exportedAt)}.zip`;
+  const exportDayDate = getCurrentDayDate(services.clock);
+  const fileName = `Stamplet diary ${exportDayDate}.zip`;
   const file = services.sharing.createFile(fileName);
   let size = 0;
   const zip = createZipWriter((bytes) => {
@@ -95,7 +96,13 @@ export async function exportDiary(services, database, options = {}) {
     file.writeBytes(bytes);
   }, exportedAt);
   try {
-    await writeEntries(services, database, zip, { records, photos, exportedAt }, options);
+    await writeEntries(
+      services,
+      database,
+      zip,
+      { records, photos, exportedAt, exportDayDate },
+      options
+    );
   } catch (error) {
     file.discard();
     throw error;

@@ -107,6 +107,27 @@ test("keeps the newest of two copies in one archive", async () => {
   expect((await getStamp(target.database, source.stampIds[0])).caption).toBe("Newest");
 });
 
+test("reads an instant that has an offset and no milliseconds", async () => {
+  const editedArchive = editManifest(archive, ({ records }) => {
+    records[0].data.capturedAt = "2027-03-14T15:30:00+05:30";
+  });
+
+  await importArchive(target, editedArchive);
+
+  const { capturedAt } = await getStamp(target.database, source.stampIds[0]);
+  expect(capturedAt).toBe("2027-03-14T10:00:00.000Z");
+});
+
+test("resolves a reference that is written in uppercase", async () => {
+  const editedArchive = editManifest(archive, ({ records }) => {
+    records[0].data.albumId = records[0].data.albumId.toUpperCase();
+  });
+
+  await importArchive(target, editedArchive);
+
+  expect((await getStamp(target.database, source.stampIds[0])).albumName).toBe("Walks");
+});
+
 test("restores the missing file of a stamp that the diary has", async () => {
   const [stampId] = source.stampIds;
   const photo = await readPhoto(source, stampId);

@@ -9,6 +9,7 @@ const FORMAT_NAME = "stamplet-diary";
 const FORMAT_VERSION = 1;
 const RECORDS_PER_BATCH = 500;
 
+const ANY_INSTANT_SCHEMA = z.iso.datetime({ offset: true });
 const MANIFEST_SCHEMA = z.object({
   version: z.literal(FORMAT_VERSION),
   photos: z.record(z.string(), z.string()),
@@ -58,11 +59,26 @@ function describeIssue({ issues: [{ path, message }] }) {
   return { field: path.join("."), message };
 }
 
+/** Rewrites ids and instants, which another program may spell differently, as the app stores them. */
+function normalizeFields(json) {
+  if (json === null || typeof json !== "object") {
+    return json;
+  }
+  const entries = Object.entries(json).map(([field, value]) => {
+    if (/^id$|Id$/.test(field) && typeof value === "string") {
+      return [field, value.toLowerCase()];
+    }
+    if (field.endsWith("At") && ANY_INSTANT_SCHEMA.safeParse(value).success) {
+      return [field, new Date(value).toISOString()];
+    }
+    return [field, field === "data" ? normalizeFields(value) : value];
+  });
+  return Object.fromEntries(entries);
+}
+
 function parseRecord(json, index) {
   try {
-    const record = parseWireRecord(json);
-    // The server stores ids in lowercase, so another spelling would sync back as a duplicate.
-    return { ...record, id: record.id.toLowerCase() };
+    return parseWireRecord(normalizeFields(json));
   } catch (error) {
     const { field, message } = describeIssue(error);
     throw new ArchiveError("invalid_record", `records[${index}].${field}: ${message}`, {

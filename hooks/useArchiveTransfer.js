@@ -11,7 +11,8 @@ import { useWriteGuard } from "./useWriteGuard";
 
 /**
  * Runs one export or import at a time; leaving the screen cancels it. `transfer` is null, or
- * { direction: "export" | "import" } with `progress` while it runs and then `result` or `error`.
+ * { direction: "export" | "import" } with `progress` and `isCancelling` while it runs, and then
+ * `result` or `error`.
  */
 export function useArchiveTransfer() {
   const services = useServices();
@@ -69,11 +70,16 @@ export function useArchiveTransfer() {
     );
   }
 
+  /** Cancels a running transfer, or dismisses a finished one. */
+  function closeTransfer() {
+    controllerRef.current?.abort();
+    setTransfer(controllerRef.current && { ...transfer, isCancelling: true });
+  }
+
   return {
     transfer,
     startExport: () => runTransfer("export", runExport),
     startImport: () => guardWrite(() => runTransfer("import", runImport)),
-    /** Cancels a running transfer, or dismisses a finished one. */
-    closeTransfer: () => (controllerRef.current ? controllerRef.current.abort() : setTransfer(null))
+    closeTransfer
   };
 }

@@ -12,8 +12,9 @@ const PRESENTATIONS = {
   import: { icon: PackageOpenIcon, title: "Unpacking your archive" }
 };
 
-/** `progress` is { completedCount, totalCount }, or null before the first photo. */
-export default function TransferProgress({ direction, progress, onCancel }) {
+/** `transfer.progress` is { completedCount, totalCount }, or null before the first photo. */
+export default function TransferProgress({ transfer, onCancel }) {
+  const { direction, progress, isCancelling } = transfer;
   const { icon, title } = PRESENTATIONS[direction];
   const { completedCount = 0, totalCount = 0 } = progress ?? {};
   return (
@@ -24,7 +25,7 @@ export default function TransferProgress({ direction, progress, onCancel }) {
           ? `${completedCount.toLocaleString("en-US")} of ${formatCount(totalCount, "photo")}`
           : "Getting ready…"}
       </AppText>
-      <ActionButton label="Cancel" variant="secondary" onPress={onCancel} />
+      <ActionButton label="Cancel" variant="secondary" isBusy={isCancelling} onPress={onCancel} />
     </EmptyState>
   );
 }

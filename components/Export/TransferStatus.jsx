@@ -13,7 +13,7 @@ const RETRY_LABELS = { export: "Try again", import: "Choose a file" };
 
 /** Shows a `transfer` of `useArchiveTransfer`, from its start to its outcome. */
 export default function TransferStatus({ transfer, onRetry, onClose }) {
-  const { direction, progress, result, error } = transfer;
+  const { direction, result, error } = transfer;
   const announcement = error ? FAILURE_TITLES[direction] : result && "Finished";
 
   useEffect(() => {
@@ -35,7 +35,7 @@ export default function TransferStatus({ transfer, onRetry, onClose }) {
     );
   }
   if (!result) {
-    return <TransferProgress direction={direction} progress={progress} onCancel={onClose} />;
+    return <TransferProgress transfer={transfer} onCancel={onClose} />;
   }
   return direction === "export" ? (
     <ExportResult archive={result} onDone={onClose} />

@@ -7,7 +7,7 @@ import { notifications } from "./notifications";
 import { openSystemSettings } from "./openSystemSettings";
 import { photoStorage, startFileWorker } from "./photoStorage";
 import { photoTransfer } from "./photoTransfer";
-import { readFontBase64, renderer } from "./renderer";
+import { loadOffscreenImages, readFontBase64, renderer } from "./renderer";
 import { sharing } from "./sharing";
 import { tokenStorage } from "./tokenStorage";
 
@@ -15,6 +15,7 @@ import { tokenStorage } from "./tokenStorage";
 export async function createBrowserServices() {
   preserveCoveredScreenLayout();
   await startFileWorker();
+  loadOffscreenImages();
   return {
     appSwitcher,
     archivePicker,

@@ -69,3 +69,13 @@ test("import", async ({ page, openApp, openDevice }) => {
   await expect(page.getByText("4 stamps joined your diary.")).toBeVisible();
   await captureScreen(page, "import-complete");
 });
+
+test("preparing a PDF", async ({ page, openApp }) => {
+  await openApp({ path: "/collection", seed: SEED });
+  await blockFontRequests(page);
+
+  await page.getByRole("button", { name: "Print March 2027" }).tap();
+
+  await expect(page.getByText("Making your PDF…")).toBeVisible();
+  await captureScreen(page, "print-preparing");
+});
