@@ -27,6 +27,9 @@ test("adds a stamp, a caption and the signature, and moves each", async ({ page 
     const element = getCanvasElement(page).nth(index);
     await dragFinger(page, [await getCenter(element), await getCanvasPoint(page, position)]);
     await expectPose(element, { ...position, scale: 1 });
+    // Deselect, because a handle may cover the next element, whose position is random.
+    await page.getByTestId("canvas").tap({ position: { x: 8, y: 8 } });
+    await expect(getButton(page, "Remove")).toHaveCount(0);
   }
 
   await getButton(page, "Page 1 of 4").tap();

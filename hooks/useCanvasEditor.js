@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { MAX_PAGE_TEXT_LENGTH } from "../constants/limits";
 import { useDatabase } from "../contexts/DatabaseContext";
@@ -24,7 +25,7 @@ export function useCanvasEditor(type, elements, runEdit) {
   const [selectedId, setSelectedId] = useState(null);
   const selectedElement = isEntitled ? elements.find(({ id }) => id === selectedId) : undefined;
 
-  useHardwareBack(selectedElement !== undefined, () => setSelectedId(null));
+  useHardwareBack(useIsFocused() && selectedElement !== undefined, () => setSelectedId(null));
 
   const changeElement = (id, changes) => runEdit(() => updateElement(database, type, id, changes));
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { RADII, SHADOWS } from "../../constants/theme";
+import { MIN_TARGET_SIZE, RADII, SHADOWS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
@@ -20,7 +20,13 @@ export default function Toolbar({ actions, style }) {
             style={styles.action}
           >
             <Icon size={22} color={colors[color]} />
-            <AppText variant="label" color={color} style={styles.label}>
+            <AppText
+              variant="label"
+              color={color}
+              numberOfLines={label.split(" ").length}
+              adjustsFontSizeToFit
+              style={styles.label}
+            >
               {label}
             </AppText>
           </Touchable>
@@ -40,7 +46,7 @@ const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: MIN_TARGET_SIZE,
     minHeight: 66,
     alignItems: "center",
     gap: 5,
