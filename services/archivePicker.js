@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, FileMode, Paths } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
 import { Platform } from "react-native";
+import { getTransferDirectory } from "./sharing";
 
 // Android's document providers label a ZIP file with any of these.
 const ZIP_MIME_TYPES = [
@@ -13,7 +14,7 @@ const ZIP_MIME_TYPES = [
 // stream without random access.
 async function transferToCache(uri) {
   const source = new File(uri);
-  const file = new File(Paths.cache, "import.zip");
+  const file = new File(getTransferDirectory(), "import.zip");
   try {
     await (Platform.OS === "ios"
       ? source.move(file, { overwrite: true })

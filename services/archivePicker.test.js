@@ -34,7 +34,7 @@ test("deletes its copy when closed", async () => {
 
   archive.close();
 
-  expect(new File(Paths.cache, "import.zip").exists).toBe(false);
+  expect(new File(Paths.cache, "transfers", "import.zip").exists).toBe(false);
 });
 
 test("keeps the user's document on Android, and consumes the picker's copy on iOS", async () => {

@@ -2,8 +2,9 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-function getSharedDirectory() {
-  const directory = new Directory(Paths.cache, "shared");
+/** `deleteFilesBefore` empties this directory, also of files that a crash left behind. */
+export function getTransferDirectory() {
+  const directory = new Directory(Paths.cache, "transfers");
   directory.create({ idempotent: true });
   return directory;
 }
@@ -14,7 +15,7 @@ export const sharing = {
 
   /** Returns a writer. `finish()` returns the file's URI, and `discard()` deletes the file. */
   createFile(fileName) {
-    const file = new File(getSharedDirectory(), fileName);
+    const file = new File(getTransferDirectory(), fileName);
     file.create({ overwrite: true });
     const handle = file.open(FileMode.WriteOnly);
     return {
@@ -32,7 +33,7 @@ export const sharing = {
 
   /** Moves the temporary file at `sourceUri` to `fileName`, and resolves to its new URI. */
   async importFile(sourceUri, fileName) {
-    const file = new File(getSharedDirectory(), fileName);
+    const file = new File(getTransferDirectory(), fileName);
     await new File(sourceUri).move(file, { overwrite: true });
     return file.uri;
   },
@@ -53,7 +54,7 @@ export const sharing = {
 
   /** Deletes the files last written before `instant`, in epoch milliseconds. */
   async deleteFilesBefore(instant) {
-    getSharedDirectory()
+    getTransferDirectory()
       .list()
       .filter((file) => file.lastModified < instant)
       .forEach((file) => file.delete());

@@ -26,7 +26,7 @@ test("replaces a longer file of the same name", async () => {
 test("deletes a discarded file", () => {
   sharing.createFile("partial.zip").discard();
 
-  expect(new File(Paths.cache, "shared", "partial.zip").exists).toBe(false);
+  expect(new File(Paths.cache, "transfers", "partial.zip").exists).toBe(false);
 });
 
 test("moves a temporary file to the name that people see", async () => {
