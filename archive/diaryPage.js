@@ -42,7 +42,7 @@ h3 { font-size: 22px; }
 .heading p, .number, .album, footer { color: var(--textMuted); font-size: 12px; }
 .slots { display: grid; grid-template-columns: repeat(auto-fill, minmax(clamp(110px, 16vw, 170px), 1fr)); gap: 28px 24px; }
 .slots a { display: block; margin-bottom: 14px; }
-.caption { margin: 4px 0; font-size: 16px; line-height: 1.3; }
+.caption { margin: 4px 0; font-size: clamp(14px, 2vw, 16px); line-height: 1.3; }
 .canvases { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr)); gap: 32px 24px; margin-bottom: 36px; }
 .canvases figcaption { margin-top: 12px; }
 footer { padding: 40px 0 56px; text-align: center; }
