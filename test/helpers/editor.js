@@ -20,7 +20,7 @@ export function typeCaption(caption) {
 /** Presses the form's Save button and waits for the form to close. */
 export async function saveStamp(label = "Save stamp") {
   await pressControl(label);
-  await waitFor(() => expect(screen.queryByText(label)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(label)).not.toBeOnTheScreen());
 }
 
 export function listStoredStamps({ database }) {

@@ -217,7 +217,7 @@ describe("leaving", () => {
     await pressControl("Close");
     await pressControl("Keep editing");
 
-    await waitFor(() => expect(screen.queryByText("Discard this stamp?")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Discard this stamp?")).not.toBeOnTheScreen());
     expect(screen.getByDisplayValue("Rainy walk")).toBeOnTheScreen();
   });
 
