@@ -72,6 +72,8 @@ export async function startRealServer() {
       const response = await fetch(`${server.baseUrl}${route}?${new URLSearchParams(query)}`, {
         method,
         headers: {
+          // A restore blocks the event loop, and the server may close an idle connection meanwhile.
+          Connection: "close",
           "X-Forwarded-For": generateClientAddress(),
           ...(authorization && { Authorization: authorization }),
           ...(json && { "Content-Type": "application/json" })
