@@ -111,6 +111,9 @@ test("a stamp for a past day fills that day's slot", async ({ page, openApp }) =
   await openApp();
 
   await getButton(page, /Friday 12 March 2027, no stamp/).tap();
+  // The menu ignores presses until it has finished opening.
+  const menuTitle = page.getByText("Add a stamp for 12 March");
+  await expect(page.locator("[style*='opacity: 1;']").filter({ has: menuTitle })).toBeVisible();
   await choosePhoto(getButton(page, "Library").last(), getSamplePhotoPath("fig"));
   await getButton(page, "Save stamp").tap();
 
