@@ -1,5 +1,6 @@
 //! Photo upload, download, storage and deletion.
 
+mod body_limit;
 mod deletion;
 mod download;
 mod photo;

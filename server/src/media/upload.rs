@@ -3,6 +3,7 @@ use actix_multipart::form::tempfile::TempFile;
 use actix_multipart::form::text::Text;
 use actix_multipart::form::{MultipartForm, MultipartFormConfig};
 use actix_web::error::PayloadError;
+use actix_web::middleware::from_fn;
 use actix_web::{post, web};
 use anyhow::{Context, anyhow};
 use chrono::{DateTime, TimeDelta, Utc};
@@ -11,6 +12,7 @@ use sqlx::PgExecutor;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::body_limit::limit_body_size;
 use super::photo_key::generate_photo_key;
 use super::schedule_media_deletion;
 use crate::account::LockedAccount;
@@ -20,6 +22,8 @@ use crate::state::AppState;
 
 const MAX_PHOTO_BYTES: usize = 8 * 1024 * 1024;
 const MAX_TEXT_FIELD_BYTES: usize = 1024;
+/// Leaves room for `stampId`, the boundaries and the part headers.
+const MAX_FORM_BYTES: usize = MAX_PHOTO_BYTES + 16 * 1024;
 const MAX_PHOTOS_PER_ACCOUNT: i64 = 50_000;
 /// The time after which a stored photo without a committed key counts as orphaned.
 const UPLOAD_COMMIT_TIMEOUT: TimeDelta = TimeDelta::hours(1);
@@ -47,9 +51,7 @@ struct UploadResponse {
 }
 
 pub fn build_multipart_config() -> MultipartFormConfig {
-    MultipartFormConfig::default()
-        .total_limit(MAX_PHOTO_BYTES + MAX_TEXT_FIELD_BYTES)
-        .memory_limit(MAX_TEXT_FIELD_BYTES)
+    MultipartFormConfig::default().memory_limit(MAX_TEXT_FIELD_BYTES)
 }
 
 /// Stores the photo of a pushed stamp and sets the stamp's `photoRemoteKey`.
@@ -69,7 +71,7 @@ pub fn build_multipart_config() -> MultipartFormConfig {
         (status = 422, description = "`image_too_large`", body = ErrorResponse),
     )
 )]
-#[post("/media")]
+#[post("/media", wrap = "from_fn(limit_body_size::<MAX_FORM_BYTES>)")]
 pub async fn upload_photo(
     state: web::Data<AppState>,
     session: Session,

@@ -81,6 +81,20 @@ async fn photo_is_at_most_eight_megabytes() {
 }
 
 #[tokio::test]
+async fn form_preamble_counts_toward_the_size_limit() {
+    let (_app, client) = spawn_signed_in_app().await;
+    let preamble_line = format!("{}\r\n", "a".repeat(1022));
+    let request = client
+        .build_request(Method::POST, "/media")
+        .header("Content-Type", "multipart/form-data; boundary=b")
+        .body(preamble_line.repeat(MAX_PHOTO_BYTES / 1024 + 17));
+
+    let reply = send_request(request).await;
+
+    reply.expect_error(413, "payload_too_large");
+}
+
+#[tokio::test]
 async fn upload_rejects_a_malformed_form() {
     let (_app, client) = spawn_signed_in_app().await;
     let without_file = Form::new().text("stampId", uuid::Uuid::new_v4().to_string());
