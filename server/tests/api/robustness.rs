@@ -150,6 +150,56 @@ async fn no_json_body_causes_an_internal_error() {
 }
 
 #[tokio::test]
+async fn no_invalid_encoding_in_a_push_causes_an_internal_error() {
+    let (_app, client) = spawn_signed_in_app().await;
+    let byte = prop_oneof![Just(0_u8), 0x80..=0xFF_u8];
+
+    for (index, byte) in draw_samples((any::<Index>(), byte), 200) {
+        let mut body = json!({ "records": [build_record("stamp")] })
+            .to_string()
+            .into_bytes();
+        *index.get_mut(&mut body) = byte;
+        client
+            .push_text(body)
+            .await
+            .expect_error(400, "invalid_request");
+    }
+}
+
+#[tokio::test]
+async fn no_url_encoded_value_causes_an_internal_error() {
+    let (_app, client) = spawn_signed_in_app().await;
+    let cursor = client.get_cursor().await;
+    let (epoch, _) = cursor.as_str().unwrap().split_once('.').unwrap();
+    let oauth_fields = "client_id=stamplet&redirect_uri=stamplet://sign-in";
+    let authorize_path = format!(
+        "/auth/authorize?{oauth_fields}&response_type=code&code_challenge_method=S256\
+         &code_challenge={}",
+        "A".repeat(43)
+    );
+    let encoded_value = r"(%00|%ff|%ed%a0%bd|%2f|%|-|\+|a|-1|9223372036854775807|9{30}){0,3}";
+
+    for value in draw_samples(encoded_value, 60) {
+        for path in [
+            format!("/sync/records?since={value}"),
+            format!("/sync/records?since={epoch}.{value}"),
+            format!("/sync/records?limit={value}"),
+            format!("/media/{epoch}_{epoch}{value}"),
+            format!("{authorize_path}&state={value}"),
+        ] {
+            assert_ne!(client.get(&path).await.status, 500, "{path}");
+        }
+        let form = format!(
+            "grant_type=authorization_code&code={value}&code_verifier={value}&{oauth_fields}{value}"
+        );
+        let request = client
+            .build_request(Method::POST, "/auth/token")
+            .header("Content-Type", "application/x-www-form-urlencoded");
+        send_request(request.body(form)).await.expect_status(400);
+    }
+}
+
+#[tokio::test]
 async fn no_email_address_causes_an_internal_error() {
     let app = spawn_app().await;
     let address = r#"("[a-z @.\\]{0,4}"|[a-zé+.=%!()]{1,4})@([a-zé_-]{1,4}\.com|\[192\.0\.2\.1\]|192\.0\.2\.1)"#;
