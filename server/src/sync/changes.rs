@@ -4,13 +4,16 @@ use std::collections::HashMap;
 use std::sync::{Mutex, MutexGuard, PoisonError};
 use std::time::Duration;
 
-use sqlx::postgres::PgListener;
+use sqlx::postgres::{PgListener, PgNotification};
 use sqlx::{PgConnection, PgPool};
 use tokio::sync::watch;
+use tokio::time::timeout;
 use uuid::Uuid;
 
 const CHANNEL: &str = "account_changes";
 const ALL_ACCOUNTS_PAYLOAD: &str = "*";
+const PING_INTERVAL: Duration = Duration::from_secs(15);
+const PING_TIMEOUT: Duration = Duration::from_secs(5);
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
 /// Notifies the account's WebSockets when the transaction on `connection` commits.
@@ -73,8 +76,7 @@ impl ChangeListener {
     /// Runs until it is dropped.
     pub async fn forward_changes(mut self, pool: &PgPool, hub: &ChangeHub) {
         loop {
-            // Unlike `recv`, `try_recv` reports a lost connection.
-            while let Ok(Some(notification)) = self.0.try_recv().await {
+            while let Some(notification) = self.receive_notification().await {
                 match notification.payload().parse() {
                     Ok(user_id) => hub.notify_account(user_id),
                     Err(_) => hub.notify_all_accounts(),
@@ -84,6 +86,19 @@ impl ChangeListener {
             self = Self::reconnect(pool).await;
             // The notifications sent in between are lost, so any account may have changed.
             hub.notify_all_accounts();
+        }
+    }
+
+    /// Returns `None` when the connection is lost. A failover or a NAT gateway can drop it without
+    /// closing it, which only a ping detects.
+    async fn receive_notification(&mut self) -> Option<PgNotification> {
+        loop {
+            // Unlike `recv`, `try_recv` reports a closed connection.
+            if let Ok(result) = timeout(PING_INTERVAL, self.0.try_recv()).await {
+                return result.ok().flatten();
+            }
+            let ping = sqlx::query("SELECT 1").execute(&mut self.0);
+            timeout(PING_TIMEOUT, ping).await.ok()?.ok()?;
         }
     }
 

@@ -39,7 +39,13 @@ pub async fn rotate_sync_epoch(
     let mut report = RotationReport::default();
     for user_id in user_ids {
         // Lock before listing, so that no upload commits a key that the listing lacks.
-        let account = LockedAccount::acquire(pool, user_id).await?;
+        let mut account = LockedAccount::acquire(pool, user_id).await?;
+        if let Some(account) = &mut account {
+            // The listing of a large account can outlast the connection's timeout.
+            sqlx::query("SET LOCAL idle_in_transaction_session_timeout = 0")
+                .execute(&mut *account.transaction)
+                .await?;
+        }
         let listing = media_store.list_photos(user_id).await?;
         if let Some(account) = account {
             reconcile_account(account, listing, now, &mut report).await?;
