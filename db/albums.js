@@ -5,7 +5,8 @@ import { upsertRecords } from "./recordRows";
 export function listAlbums(reader) {
   return reader.listRows(
     `SELECT id, name,
-       (SELECT COUNT(*) FROM stamps WHERE album_id = albums.id AND deleted_at IS NULL) AS stampCount
+       (SELECT IFNULL(SUM(stamp_count), 0) FROM stamps_per_month WHERE album_id = albums.id)
+         AS stampCount
      FROM albums WHERE deleted_at IS NULL ORDER BY created_at, id`
   );
 }

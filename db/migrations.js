@@ -1,3 +1,12 @@
+/** Returns trigger SQL that adds `difference` to the count of `row` ("OLD" or "NEW") if it is live. */
+function buildCountUpdate(row, difference) {
+  return `
+    INSERT INTO stamps_per_month
+    SELECT ${row}.month, IFNULL(${row}.album_id, ''), ${difference}
+    WHERE ${row}.deleted_at IS NULL AND ${row}.month IS NOT NULL
+    ON CONFLICT (month, album_id) DO UPDATE SET stamp_count = stamp_count + excluded.stamp_count;`;
+}
+
 // Append only: entry N upgrades a database from `PRAGMA user_version` N to N + 1.
 // Data columns are nullable because a tombstone has no data. Tables have no foreign keys because
 // sync can deliver a child before its parent.
@@ -29,6 +38,21 @@ const MIGRATIONS = [
   CREATE INDEX stamps_by_album ON stamps (album_id, month, captured_at, id) WHERE deleted_at IS NULL;
   CREATE INDEX stamps_recently_deleted ON stamps (deleted_at)
     WHERE deleted_at IS NOT NULL AND day_date IS NOT NULL;
+
+  -- Live stamp counts, kept by triggers so that no screen counts the whole diary. album_id is ''
+  -- for no album. The name contains "stamps", so queries on it refresh after a write to stamps.
+  CREATE TABLE stamps_per_month (
+    month TEXT NOT NULL,
+    album_id TEXT NOT NULL,
+    stamp_count INTEGER NOT NULL,
+    PRIMARY KEY (month, album_id)
+  ) WITHOUT ROWID;
+  CREATE TRIGGER count_inserted_stamp AFTER INSERT ON stamps
+  BEGIN ${buildCountUpdate("NEW", 1)} END;
+  CREATE TRIGGER count_updated_stamp AFTER UPDATE OF month, album_id, deleted_at ON stamps
+  BEGIN ${buildCountUpdate("OLD", -1)} ${buildCountUpdate("NEW", 1)} END;
+  CREATE TRIGGER count_deleted_stamp AFTER DELETE ON stamps
+  BEGIN ${buildCountUpdate("OLD", -1)} END;
 
   CREATE TABLE albums (
     id TEXT PRIMARY KEY NOT NULL,

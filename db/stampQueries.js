@@ -55,7 +55,7 @@ export function listStampsByDays(reader, firstDayDate, lastDayDate) {
 function buildAlbumFilter(albumId) {
   return albumId === null
     ? { condition: "", parameters: [] }
-    : { condition: "AND stamps.album_id = ?", parameters: [albumId] };
+    : { condition: "AND album_id = ?", parameters: [albumId] };
 }
 
 /** Returns the live stamps of `month` in `seq` order. `albumId` null means every album. */
@@ -73,8 +73,8 @@ export function listStampsByMonth(reader, month, albumId = null) {
 export function listMonthCounts(reader, albumId = null) {
   const { condition, parameters } = buildAlbumFilter(albumId);
   return reader.listRows(
-    `SELECT month, COUNT(*) AS stampCount FROM stamps
-     WHERE deleted_at IS NULL ${condition}
+    `SELECT month, SUM(stamp_count) AS stampCount FROM stamps_per_month
+     WHERE stamp_count > 0 ${condition}
      GROUP BY month ORDER BY month DESC`,
     parameters
   );
@@ -92,7 +92,7 @@ export function listRecentlyDeletedStamps(reader) {
 
 export async function countStamps(reader) {
   const { stampCount } = await reader.getRow(
-    "SELECT COUNT(*) AS stampCount FROM stamps WHERE deleted_at IS NULL"
+    "SELECT IFNULL(SUM(stamp_count), 0) AS stampCount FROM stamps_per_month"
   );
   return stampCount;
 }

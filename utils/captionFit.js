@@ -3,7 +3,7 @@ import { splitGraphemes } from "unicode-segmenter/grapheme";
 export const CAPTION_LINE_HEIGHT = 1.28;
 
 // Widths in em. Each includes the space that is lost at the end of a line when the text wraps.
-const CJK_WIDTH = 1.1;
+const CJK_WIDTH = 1.15;
 const CLUSTER_WIDTH = 1.4;
 const CAPITAL_WIDTH = 1.12;
 const DEFAULT_WIDTH = 0.77;

@@ -1,19 +1,22 @@
 import { StyleSheet, View } from "react-native";
 import { RADII, SHADOWS } from "../../constants/theme";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { useTheme } from "../../hooks/useTheme";
 import AppText from "../common/AppText";
 import StampFace from "../Stamp/StampFace";
 
-const STAMP_SIZE = 84;
+const MAX_STAMP_SIZE = 84;
+const STAMP_WIDTH_RATIO = 0.215;
 
 /** A list card: the stamp on the left, then its caption, `detail` and `children`. */
 export default function StampSummaryCard({ stamp, detail, faceRef, children }) {
   const { colors } = useTheme();
+  const size = Math.min(MAX_STAMP_SIZE, Math.round(useContentWidth() * STAMP_WIDTH_RATIO));
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <View style={[styles.mount, { backgroundColor: colors.sheet }]}>
         <View ref={faceRef} collapsable={false}>
-          <StampFace stamp={stamp} size={STAMP_SIZE} />
+          <StampFace stamp={stamp} size={size} />
         </View>
       </View>
       <View style={styles.text}>

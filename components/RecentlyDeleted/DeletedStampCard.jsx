@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
-    marginRight: -8,
+    marginRight: -10,
     marginBottom: -4
   }
 });

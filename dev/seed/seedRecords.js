@@ -59,7 +59,7 @@ function countStampsOfDay(dayOffset, isAnniversary) {
 
 /** Returns { dayDate, capturedTime } for each stamp, newest first, over about ten years at most. */
 function generateStampTimes({ now, today, stampCount, hasStampToday }) {
-  const dailyMultiplier = Math.ceil(stampCount / TEN_YEAR_DAY_COUNT);
+  const dailyMultiplier = Math.max(1, Math.round(stampCount / TEN_YEAR_DAY_COUNT));
   const times = [];
   for (let dayOffset = hasStampToday ? 0 : 1; times.length < stampCount; dayOffset += 1) {
     const dayDate = addDaysToDayDate(today, -dayOffset);
