@@ -156,6 +156,8 @@ const MIGRATIONS = [
     WHERE photo_remote_key IS NOT NULL AND thumbnail_local_uri IS NULL AND day_date IS NOT NULL;
   CREATE INDEX stamps_without_photo ON stamps (day_date, captured_at)
     WHERE photo_remote_key IS NOT NULL AND photo_local_uri IS NULL AND day_date IS NOT NULL;
+  CREATE INDEX stamps_without_any_copy ON stamps (id)
+    WHERE photo_remote_key IS NULL AND photo_local_uri IS NULL AND day_date IS NOT NULL;
   CREATE INDEX stamps_to_erase ON stamps (id)
     WHERE day_date IS NULL AND erased_updated_at IS NOT updated_at;
   `

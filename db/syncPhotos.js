@@ -59,6 +59,15 @@ export function settleStampStates(transaction, stampIds) {
   );
 }
 
+/** Returns the ids of the stamps whose photo is known neither on the server nor on this device. */
+export async function listStampIdsWithoutCopy(reader) {
+  const rows = await reader.listRows(
+    `SELECT id FROM stamps
+     WHERE photo_remote_key IS NULL AND photo_local_uri IS NULL AND day_date IS NOT NULL`
+  );
+  return rows.map(({ id }) => id);
+}
+
 export async function listStampIdsToErase(reader, limit) {
   const rows = await reader.listRows(`SELECT id FROM stamps WHERE ${NEEDS_ERASING} LIMIT ?`, [
     limit

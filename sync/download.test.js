@@ -221,6 +221,16 @@ describe("the files of a deleted stamp", () => {
       expect(listStoredVariants(phone, stampId)).toEqual(BOTH_VARIANTS);
     });
 
+    test("are uploaded from a download that a crash left without its row update", async () => {
+      await tablet.database.write(({ execute }) =>
+        execute("UPDATE stamps SET photo_local_uri = NULL")
+      );
+
+      await syncTestDiary(tablet, tablet, phone);
+
+      expect(listStoredVariants(phone, stampId)).toEqual(BOTH_VARIANTS);
+    });
+
     test("stay absent if no device kept them", async () => {
       tablet.services.photoStorage.files.clear();
 

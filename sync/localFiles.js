@@ -3,6 +3,7 @@
 import {
   listStampFiles,
   listStampIdsToErase,
+  listStampIdsWithoutCopy,
   markFilesErased,
   setFilePaths,
   settleStampStates
@@ -46,6 +47,22 @@ export function forgetMissingFiles({ photoStorage, write }, stampIds) {
       }
     }
   });
+}
+
+/**
+ * A crash between a download's move and its commit leaves a photo that no row names. If the server
+ * then loses that photo, the file may be its last copy, so it is attached to its stamp for upload.
+ */
+export async function recoverUnnamedPhotos({ database, photoStorage, write }) {
+  for (const id of await listStampIdsWithoutCopy(database)) {
+    const { photoLocalUri } = buildPhotoPaths(database.userId, id);
+    if (await photoStorage.hasFile(photoLocalUri)) {
+      await write(async (transaction) => {
+        await setFilePaths(transaction, "photo", { [id]: photoLocalUri });
+        await settleStampStates(transaction, [id]);
+      });
+    }
+  }
 }
 
 export async function erasePurgedFiles({ database, photoStorage, write }) {

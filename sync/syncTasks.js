@@ -1,6 +1,6 @@
 import { loadCursor } from "./cursor";
 import { createDownloadTask, createRequestedDownloadTask } from "./download";
-import { erasePurgedFiles, forgetMissingFiles } from "./localFiles";
+import { erasePurgedFiles, forgetMissingFiles, recoverUnnamedPhotos } from "./localFiles";
 import { pullRecords } from "./pull";
 import { pushRecords } from "./push";
 import { createTaskRunner } from "./taskRunner";
@@ -58,8 +58,12 @@ export function createSyncRunners(
     }
   }
 
-  async function updateLocalFiles() {
+  async function updateLocalFiles({ isRetry }) {
     await erasePurgedFiles(context);
+    if (isRetry) {
+      await recoverUnnamedPhotos(context);
+      runners.uploads.requestRun();
+    }
     const stampIds = [...unreadableStampIds];
     if (stampIds.length > 0) {
       await forgetMissingFiles(context, stampIds);
