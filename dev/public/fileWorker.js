@@ -4,9 +4,10 @@
 self.addEventListener("message", (event) => event.waitUntil(self.clients.claim()));
 
 self.addEventListener("fetch", (event) => {
-  if (new URL(event.request.url).pathname.startsWith("/stored-files/")) {
+  const { pathname } = new URL(event.request.url);
+  if (pathname.startsWith("/stored-files/")) {
     event.respondWith(
-      caches.match(event.request).then((file) => file ?? new Response(null, { status: 404 }))
+      caches.match(pathname).then((file) => file ?? new Response(null, { status: 404 }))
     );
   }
 });

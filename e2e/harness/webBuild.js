@@ -34,15 +34,15 @@ function calculateSourceFingerprint() {
 }
 
 /** Exports the dev project for the web in production mode, unless no source file has changed. */
-function exportWebBuild() {
-  const fingerprint = calculateSourceFingerprint();
+function exportWebBuild({ isMinified = false } = {}) {
+  const expoArguments = ["export", "--platform", "web", ...(isMinified ? [] : ["--no-minify"])];
+  const fingerprint = [calculateSourceFingerprint(), ...expoArguments].join(" ");
   if (
     fs.existsSync(FINGERPRINT_PATH) &&
     fs.readFileSync(FINGERPRINT_PATH, "utf8") === fingerprint
   ) {
     return;
   }
-  const expoArguments = ["export", "--platform", "web", "--no-minify"];
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
     cwd: path.dirname(BUILD_DIRECTORY),
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
