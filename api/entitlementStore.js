@@ -1,4 +1,5 @@
 import { isEntitlementValid, NO_ENTITLEMENT } from "../utils/entitlement";
+import { createStore } from "../utils/store";
 
 const CACHE_KEY = "entitlement";
 
@@ -7,29 +8,27 @@ const CACHE_KEY = "entitlement";
  * { entitlement, isEntitled }.
  */
 export function createEntitlementStore({ accountStorage, billing, clock }) {
-  const listeners = new Set();
-  let state = null;
+  const { getState, hasListeners, setState, subscribe } = createStore(null);
   let purchaseCount = 0;
 
   function publishEntitlement(entitlement) {
-    state = { entitlement, isEntitled: isEntitlementValid(entitlement, clock.now()) };
-    listeners.forEach((listener) => listener());
+    setState({ entitlement, isEntitled: isEntitlementValid(entitlement, clock.now()) });
   }
 
   async function storeEntitlement(entitlement) {
     publishEntitlement(entitlement);
     // No listener means that the account is signed out, and its settings may have been erased.
-    if (listeners.size > 0) {
+    if (hasListeners()) {
       await accountStorage.setValue(CACHE_KEY, entitlement);
     }
-    return state;
+    return getState();
   }
 
   /** Checks the cached entitlement against the clock, then replaces it if Billing answers. */
   async function refreshEntitlement() {
     const initialPurchaseCount = purchaseCount;
     publishEntitlement(
-      state?.entitlement ?? (await accountStorage.getValue(CACHE_KEY)) ?? NO_ENTITLEMENT
+      getState()?.entitlement ?? (await accountStorage.getValue(CACHE_KEY)) ?? NO_ENTITLEMENT
     );
     const entitlement = await billing.getEntitlement().catch(() => null);
     // A response that was requested before a purchase completed is out of date.
@@ -39,13 +38,8 @@ export function createEntitlementStore({ accountStorage, billing, clock }) {
   }
 
   return {
-    getState: () => state,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-
+    getState,
+    subscribe,
     refreshEntitlement,
     getProducts: () => billing.getProducts(),
 

@@ -6,6 +6,7 @@ import {
   registerDiary
 } from "../db/localDiaries";
 import { createAccountStorage } from "../utils/accountStorage";
+import { createStore } from "../utils/store";
 import { deleteAccount, fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
 import { createApiClient } from "./client";
 
@@ -19,14 +20,8 @@ const CACHED_USER_KEY = "session.user";
  */
 export function createSessionStore(services) {
   const { apiConfig, clock, keyValueStorage, signInFlow, tokenStorage } = services;
-  const listeners = new Set();
-  let state = { status: "loading", user: null };
+  const { getState, setState, subscribe } = createStore({ status: "loading", user: null });
   let session = null;
-
-  function setState(nextState) {
-    state = nextState;
-    listeners.forEach((listener) => listener());
-  }
 
   /** Publishes `user`, overlaid with the changes that the server has not received yet. */
   async function publishUser(user) {
@@ -45,6 +40,7 @@ export function createSessionStore(services) {
       earlierUserId
     };
     // Every sync reads the account again, and a new state renders every screen.
+    const state = getState();
     if (state.apiClient !== apiClient || JSON.stringify(state) !== JSON.stringify(nextState)) {
       setState(nextState);
     }
@@ -96,12 +92,8 @@ export function createSessionStore(services) {
   }
 
   return {
-    getState: () => state,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
 
     /** Starts the cached session without using the network. */
     async restoreSession() {
@@ -136,7 +128,7 @@ export function createSessionStore(services) {
      * request fails, it rejects and erases nothing. `database` is the account's open diary.
      */
     async deleteAccount(database) {
-      const { user, apiClient } = state;
+      const { user, apiClient } = getState();
       await deleteAccount(apiClient);
       for (const userId of [user.id, ...(await listEarlierUserIds(keyValueStorage, user))]) {
         await markDiaryForErasure(keyValueStorage, userId);
@@ -149,13 +141,13 @@ export function createSessionStore(services) {
     /** Stops offering the diary of `earlierUserId`. If it still exists, the next launch offers it. */
     dismissEarlierDiary() {
       session.earlierUserIds = session.earlierUserIds.slice(1);
-      return publishUser(state.user);
+      return publishUser(getState().user);
     },
 
     /** Applies `changes` at once; `syncAccount` sends them to the server. */
     updateUser(changes) {
       session.pendingChanges = { ...session.pendingChanges, ...changes };
-      return publishUser(state.user);
+      return publishUser(getState().user);
     },
 
     /** Sends pending account changes, reads the server's copy and keeps the token valid. */

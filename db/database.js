@@ -1,3 +1,5 @@
+import { createEmitter } from "../utils/store";
+import { createTaskQueue } from "../utils/taskQueue";
 import { applyMigrations } from "./migrations";
 import { RECORD_TYPES } from "./recordTypes";
 
@@ -30,25 +32,19 @@ async function openConnection(sqlite, databaseName) {
 /** Opens and migrates the diary of `userId`. */
 export async function openDatabase({ sqlite, clock, createId }, userId) {
   const connection = await openConnection(sqlite, buildDatabaseName(userId));
-  const listeners = new Set();
+  const emitter = createEmitter();
+  // Transactions share one connection, so they must not overlap.
+  const enqueueTask = createTaskQueue();
   const deferredChanges = [];
   let pauseCount = 0;
-  let queueTail = Promise.resolve();
   let closing = null;
 
   function notifyListeners(change) {
     if (pauseCount > 0) {
       deferredChanges.push(change);
     } else {
-      [...listeners].forEach((listener) => listener(change));
+      emitter.notifyListeners(change);
     }
-  }
-
-  // Transactions share one connection, so they must not overlap.
-  function enqueueTask(task) {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => {});
-    return result;
   }
 
   const listRows = (sql, parameters = []) => connection.getAllAsync(sql, parameters);
@@ -92,10 +88,7 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
     write: (operation, origin = "local") => enqueueTask(() => runTransaction(operation, origin)),
 
     /** Calls `listener({ tableNames, origin })` after each write. Returns the unsubscribe function. */
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
 
     /** Defers notifications, and so every live query, until the returned function is called. */
     pauseNotifications() {

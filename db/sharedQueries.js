@@ -1,3 +1,4 @@
+import { createStore } from "../utils/store";
 import { observeQuery } from "./observeQuery";
 
 /**
@@ -8,29 +9,26 @@ export function createSharedQueries(database, query) {
   const entries = new Map();
 
   function createEntry(key) {
-    const entry = { listeners: new Set() };
-    function publishState(state) {
-      entry.state = state;
-      [...entry.listeners].forEach((listener) => listener());
-    }
-    entry.stopObserving = observeQuery(database, (reader) => query(reader, key), {
-      onResult: (result) => publishState({ result }),
-      onError: (error) => publishState({ error })
+    const store = createStore(undefined);
+    const stopObserving = observeQuery(database, (reader) => query(reader, key), {
+      onResult: (result) => store.setState({ result }),
+      onError: (error) => store.setState({ error })
     });
+    const entry = { ...store, stopObserving };
     entries.set(key, entry);
     return entry;
   }
 
   return {
     /** Returns { result } or { error }, or undefined until the query has run for `key`. */
-    getState: (key) => entries.get(key)?.state,
+    getState: (key) => entries.get(key)?.getState(),
 
     subscribe(key, listener) {
       const entry = entries.get(key) ?? createEntry(key);
-      entry.listeners.add(listener);
+      const unsubscribe = entry.subscribe(listener);
       return () => {
-        entry.listeners.delete(listener);
-        if (entry.listeners.size === 0) {
+        unsubscribe();
+        if (!entry.hasListeners()) {
           entry.stopObserving();
           entries.delete(key);
         }

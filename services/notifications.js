@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { createTaskQueue } from "../utils/taskQueue";
 
 const CHANNEL_ID = "daily-reminder";
 const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
@@ -25,7 +26,8 @@ async function replaceSchedule(reminders) {
   }
 }
 
-let queueTail = Promise.resolve();
+// Overlapping replacements would interleave and leave notifications of both.
+const enqueueTask = createTaskQueue();
 
 export const notifications = {
   hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
@@ -46,12 +48,7 @@ export const notifications = {
   },
 
   /** Replaces all scheduled notifications with `reminders`, a result of `planReminders`. */
-  scheduleReminders(reminders) {
-    // Overlapping replacements would interleave and leave notifications of both.
-    const result = queueTail.then(() => replaceSchedule(reminders));
-    queueTail = result.catch(() => {});
-    return result;
-  },
+  scheduleReminders: (reminders) => enqueueTask(() => replaceSchedule(reminders)),
 
   /** Calls `listener` when a notification is tapped. Returns the unsubscribe function. */
   subscribeToTaps(listener) {

@@ -1,3 +1,4 @@
+import { createStore } from "../utils/store";
 import { isOfflineError } from "./errors";
 
 const INITIAL_STATUS = {
@@ -32,20 +33,15 @@ export function derivePhase(runners, isOnline) {
 }
 
 export function createStatusStore() {
-  const listeners = new Set();
-  let status = INITIAL_STATUS;
+  const { getState, setState, subscribe } = createStore(INITIAL_STATUS);
   return {
-    getStatus: () => status,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getStatus: getState,
+    subscribe,
 
     updateStatus(changes) {
+      const status = getState();
       if (Object.entries(changes).some(([field, value]) => status[field] !== value)) {
-        status = { ...status, ...changes };
-        [...listeners].forEach((listener) => listener());
+        setState({ ...status, ...changes });
       }
     }
   };

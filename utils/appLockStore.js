@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import { createStore } from "./store";
 
 // A user who stays in the camera or another app for longer than this has left the diary.
 const MAX_EXTERNAL_TASK_MS = 10 * millisecondsInMinute;
@@ -8,14 +9,16 @@ const MAX_EXTERNAL_TASK_MS = 10 * millisecondsInMinute;
  * is true while iOS may be showing the app in the app switcher.
  */
 export function createAppLockStore({ biometrics, clock }, isEnabled) {
-  const listeners = new Set();
-  let state = { isEnabled, isLocked: isEnabled, isObscured: false };
+  const { getState, setState, subscribe } = createStore({
+    isEnabled,
+    isLocked: isEnabled,
+    isObscured: false
+  });
   let externalTaskCount = 0;
   let departure = null;
 
   function updateState(changes) {
-    state = { ...state, ...changes };
-    listeners.forEach((listener) => listener());
+    setState({ ...getState(), ...changes });
   }
 
   async function runWithoutLocking(task) {
@@ -44,25 +47,22 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
       departure !== null &&
       (!departure.isExternalTask || clock.now() - departure.time > MAX_EXTERNAL_TASK_MS);
     departure = null;
-    updateState({ isObscured: false, isLocked: state.isLocked || mustLock });
+    updateState({ isObscured: false, isLocked: getState().isLocked || mustLock });
     if (mustLock) {
       unlockDiary();
     }
   }
 
   return {
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
     authenticateOwner,
     runWithoutLocking,
     unlockDiary,
     setEnabled: (isNowEnabled) => updateState({ isEnabled: isNowEnabled, isObscured: false }),
 
     handleAppState(status) {
-      if (!state.isEnabled) {
+      if (!getState().isEnabled) {
         return;
       }
       if (status === "inactive") {
@@ -70,7 +70,7 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
       } else if (status === "background") {
         // Android reports the camera, picker and share sheet as going to the background.
         departure = { time: clock.now(), isExternalTask: externalTaskCount > 0 };
-        updateState({ isLocked: state.isLocked || !departure.isExternalTask });
+        updateState({ isLocked: getState().isLocked || !departure.isExternalTask });
       } else if (status === "active") {
         handleReturn();
       }

@@ -1,3 +1,5 @@
+import { createStore } from "../../utils/store";
+
 /** Stands still until a test moves it. */
 export function createTestClock(initialTime) {
   let time = new Date(initialTime).getTime();
@@ -14,17 +16,6 @@ export function createTestClock(initialTime) {
 
 /** A state with listeners, which stands in for `network` and `appState`. */
 export function createTestState(initialState) {
-  const listeners = new Set();
-  let state = initialState;
-  return {
-    getState: async () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    setState(nextState) {
-      state = nextState;
-      [...listeners].forEach((listener) => listener(state));
-    }
-  };
+  const { getState, setState, subscribe } = createStore(initialState);
+  return { getState: async () => getState(), setState, subscribe };
 }

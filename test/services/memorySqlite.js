@@ -1,8 +1,9 @@
 import initSqlJs from "sql.js";
+import { createTaskQueue } from "../../utils/taskQueue";
 
 function createConnection(database) {
   // A test and the app it renders share this connection; SQLite would make one wait for the other.
-  let writeLock = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function listRows(sql, parameters) {
     const statement = database.prepare(sql, parameters);
@@ -36,11 +37,7 @@ function createConnection(database) {
       database.run(sql, parameters);
       return { changes: database.getRowsModified() };
     },
-    withTransactionAsync(task) {
-      const result = writeLock.then(() => runTransaction(task));
-      writeLock = result.catch(() => {});
-      return result;
-    },
+    withTransactionAsync: (task) => enqueueTask(() => runTransaction(task)),
     closeAsync: async () => {},
     releaseMemory: () => database.close()
   };

@@ -1,6 +1,8 @@
+import { createEmitter } from "../../utils/store";
+
 /** `reminders` holds what is scheduled; `isGranted` is the answer to the permission prompt. */
 export function createTestNotifications() {
-  const tapListeners = new Set();
+  const taps = createEmitter();
   const notifications = {
     isGranted: true,
     reminders: [],
@@ -9,11 +11,8 @@ export function createTestNotifications() {
     async scheduleReminders(reminders) {
       notifications.reminders = reminders;
     },
-    subscribeToTaps(listener) {
-      tapListeners.add(listener);
-      return () => tapListeners.delete(listener);
-    },
-    tapNotification: () => tapListeners.forEach((listener) => listener())
+    subscribeToTaps: taps.subscribe,
+    tapNotification: taps.notifyListeners
   };
   return notifications;
 }
