@@ -3,6 +3,7 @@ const DISPLAYS = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
   tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } }
 };
+DISPLAYS.largeText = { ...DISPLAYS.phone, fontScale: 2 };
 
 const PHONE_CONTEXT_OPTIONS = {
   viewport: DISPLAYS.phone.viewport,
