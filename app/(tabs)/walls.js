@@ -1,6 +1,6 @@
 import PinIcon from "lucide-react-native/icons/pin";
 import GalleryScreen from "../../components/Gallery/GalleryScreen";
-import WallCard from "../../components/Wall/WallCard";
+import WallCard, { MIN_WALL_CARD_WIDTH } from "../../components/Wall/WallCard";
 import { listWalls } from "../../db/walls";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 
@@ -11,6 +11,7 @@ export default function WallListScreen() {
       title="Walls"
       records={useLiveQuery(listWalls)}
       card={WallCard}
+      minCardWidth={MIN_WALL_CARD_WIDTH}
       icon={PinIcon}
       emptyMessage="Pin up your favorite stamps and arrange them however you like."
     />

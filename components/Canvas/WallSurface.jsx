@@ -3,7 +3,7 @@ import Svg, { Path } from "react-native-svg";
 import { PAPER_COLORS } from "../../constants/theme";
 import { WALL_CANVAS } from "../../utils/canvasGeometry";
 
-const CORNER_RADIUS_RATIO = 0.08;
+export const CORNER_RADIUS_RATIO = 0.08;
 const COLUMN_COUNT = 15;
 const ROW_COUNT = Math.round(COLUMN_COUNT / WALL_CANVAS.aspectRatio);
 // Each dot is the round cap of a very short line.
@@ -13,13 +13,22 @@ const DOTS_PATH = Array.from(
 ).join("");
 
 /** The dotted board of a wall, which clips `children`. */
-export default function WallSurface({ width, style, children }) {
-  const height = width / WALL_CANVAS.aspectRatio;
+export default function WallSurface({
+  width,
+  height = width / WALL_CANVAS.aspectRatio,
+  style,
+  children
+}) {
   return (
     <View
       style={[styles.board, { width, height, borderRadius: width * CORNER_RADIUS_RATIO }, style]}
     >
-      <Svg aria-hidden width={width} height={height} viewBox={`0 0 ${COLUMN_COUNT} ${ROW_COUNT}`}>
+      <Svg
+        aria-hidden
+        width={width}
+        height={height}
+        viewBox={`0 0 ${COLUMN_COUNT} ${(COLUMN_COUNT * height) / width}`}
+      >
         <Path
           d={DOTS_PATH}
           stroke={PAPER_COLORS.inkMuted}

@@ -7,17 +7,16 @@ import LoadingState from "../common/LoadingState";
 import FirstSyncState from "../Sync/FirstSyncState";
 
 const COLUMN_GAP = 16;
-const MIN_WIDTH_FOR_THREE_COLUMNS = 540;
 const LIST_PADDING = GUTTERS.card - COLUMN_GAP / 2;
 // A new card belongs on screen, not above the scroll position.
 const SCROLL_ANCHORING = { disabled: true };
 
 /** Walls or scrapbooks in columns. `records` is undefined while they load. */
-export default function GalleryGrid({ records, renderCard, emptyState }) {
+export default function GalleryGrid({ records, minCardWidth, renderCard, emptyState }) {
   const isFirstSync = useSyncStatus((status) => status.isFirstSync);
-  const contentWidth = useContentWidth();
-  const columnCount = contentWidth >= MIN_WIDTH_FOR_THREE_COLUMNS ? 3 : 2;
-  const cardWidth = (contentWidth - 2 * LIST_PADDING) / columnCount - COLUMN_GAP;
+  const listWidth = useContentWidth() - 2 * LIST_PADDING;
+  const columnCount = Math.max(1, Math.floor(listWidth / (minCardWidth + COLUMN_GAP)));
+  const cardWidth = listWidth / columnCount - COLUMN_GAP;
 
   if (!records) {
     return <LoadingState />;
@@ -38,6 +37,6 @@ export default function GalleryGrid({ records, renderCard, emptyState }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: LIST_PADDING, paddingTop: 6 },
+  content: { paddingHorizontal: LIST_PADDING, paddingTop: 14 },
   cell: { flexGrow: 1, paddingHorizontal: COLUMN_GAP / 2, paddingBottom: COLUMN_GAP }
 });

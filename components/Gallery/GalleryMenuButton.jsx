@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import IconAction from "../common/IconAction";
 
 /** The menu button in the bottom right corner of the card of `name`. */
-export default function GalleryMenuButton({ name, onPress }) {
+export default function GalleryMenuButton({ name, onPress, style }) {
   return (
-    <View style={styles.corner}>
+    <View style={[styles.corner, style]}>
       <IconAction
         icon={EllipsisIcon}
         label={`Options for ${name}`}

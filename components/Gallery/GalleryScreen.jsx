@@ -8,7 +8,15 @@ import TitleHeader from "../Header/TitleHeader";
 import GalleryGrid from "./GalleryGrid";
 
 /** The tab that lists the `records` of `type` ("wall" or "scrapbook"), each as a `Card`. */
-export default function GalleryScreen({ type, title, records, card: Card, icon, emptyMessage }) {
+export default function GalleryScreen({
+  type,
+  title,
+  records,
+  card: Card,
+  minCardWidth,
+  icon,
+  emptyMessage
+}) {
   const { createAndOpenRecord, openRecord, showMenu } = useGalleryActions(type);
   const header = (
     <TitleHeader title={title}>
@@ -19,6 +27,7 @@ export default function GalleryScreen({ type, title, records, card: Card, icon, 
     <Screen isTab header={header}>
       <GalleryGrid
         records={records}
+        minCardWidth={minCardWidth}
         renderCard={(record, width) => (
           <Card
             record={record}

@@ -15,7 +15,7 @@ export default function MissingRecordScreen({ type, icon, isLoading }) {
         <EmptyState
           icon={icon}
           title={`This ${type} is gone`}
-          message="It may have been deleted on another device. Its stamps are still in your collection."
+          message="It may have been deleted on another device. Its stamps are still in your Collection."
         >
           <ActionButton label="Go back" onPress={navigateBack} />
         </EmptyState>

@@ -1,63 +1,55 @@
-import PinIcon from "lucide-react-native/icons/pin";
 import { StyleSheet, View } from "react-native";
-import { PAPER_COLORS, RADII, SHADOWS } from "../../constants/theme";
+import { GUTTERS, MIN_TARGET_SIZE, SHADOWS } from "../../constants/theme";
 import { listWallItems } from "../../db/walls";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTheme } from "../../hooks/useTheme";
 import { formatCount } from "../../utils/text";
-import WallPicture from "../Canvas/WallPicture";
+import { CORNER_RADIUS_RATIO } from "../Canvas/WallSurface";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import GalleryMenuButton from "../Gallery/GalleryMenuButton";
+import WallPreview from "./WallPreview";
 
-const CARD_PADDING = 6;
+export const MIN_WALL_CARD_WIDTH = 260;
 
-/** A live miniature of a wall, with its name. `detail` replaces the stamp count. */
+/** A preview of a wall, with its name. `detail` replaces the stamp count. */
 export default function WallCard({ record: { id, name }, width, detail, onPress, onMenuPress }) {
   const { colors } = useTheme();
   const items = useLiveQuery(listWallItems, id);
   const detailText = detail ?? (items ? formatCount(items.length, "stamp") : " ");
+  const cardStyle = { backgroundColor: colors.surface, borderRadius: width * CORNER_RADIUS_RATIO };
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+    <View style={[styles.card, cardStyle]}>
       <Touchable aria-label={`${name}, ${detailText}`} onPress={onPress} style={styles.button}>
-        <View style={styles.miniature}>
-          <WallPicture
-            items={items ?? []}
-            width={width - 2 * CARD_PADDING}
-            style={styles.picture}
-          />
-          {items?.length === 0 && (
-            <PinIcon
-              size={32}
-              strokeWidth={1.5}
-              color={PAPER_COLORS.inkMuted}
-              style={styles.icon}
-            />
-          )}
+        <WallPreview items={items} width={width} />
+        <View style={[styles.footer, onMenuPress && styles.footerBesideMenu]}>
+          <AppText variant="heading" style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="detail" color="textMuted">
+            {detailText}
+          </AppText>
         </View>
-        <AppText variant="heading" numberOfLines={2} style={styles.name}>
-          {name}
-        </AppText>
-        <AppText
-          variant="detail"
-          color="textMuted"
-          style={[styles.detail, onMenuPress && styles.detailBesideMenu]}
-        >
-          {detailText}
-        </AppText>
       </Touchable>
-      {onMenuPress && <GalleryMenuButton name={name} onPress={onMenuPress} />}
+      {onMenuPress && <GalleryMenuButton name={name} onPress={onMenuPress} style={styles.menu} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderRadius: RADII.input + CARD_PADDING, boxShadow: SHADOWS.card },
-  button: { flexGrow: 1, padding: CARD_PADDING },
-  miniature: { alignItems: "center", justifyContent: "center" },
-  icon: { position: "absolute" },
-  picture: { borderRadius: RADII.input },
-  name: { flexGrow: 1, marginTop: 10, marginHorizontal: 10, fontSize: 17, lineHeight: 22 },
-  detail: { marginHorizontal: 10, marginTop: 2, marginBottom: 6 },
-  detailBesideMenu: { marginRight: 36 }
+  card: { flexGrow: 1, boxShadow: SHADOWS.card },
+  button: { flexGrow: 1 },
+  footer: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: 12,
+    paddingHorizontal: GUTTERS.card,
+    paddingVertical: 14
+  },
+  footerBesideMenu: { paddingRight: MIN_TARGET_SIZE + 12 },
+  name: { maxWidth: "100%" },
+  menu: { right: 10, bottom: 4 }
 });

@@ -7,7 +7,7 @@ import IconAction from "../../../../components/common/IconAction";
 import Screen from "../../../../components/common/Screen";
 import GalleryGrid from "../../../../components/Gallery/GalleryGrid";
 import BarHeader from "../../../../components/Header/BarHeader";
-import WallCard from "../../../../components/Wall/WallCard";
+import WallCard, { MIN_WALL_CARD_WIDTH } from "../../../../components/Wall/WallCard";
 import { useDatabase } from "../../../../contexts/DatabaseContext";
 import { listStampPlacements } from "../../../../db/placements";
 import { listWalls, putStampOnWall } from "../../../../db/walls";
@@ -47,6 +47,7 @@ export default function PutOnWallScreen() {
     <Screen header={header}>
       <GalleryGrid
         records={placements && walls}
+        minCardWidth={MIN_WALL_CARD_WIDTH}
         renderCard={(wall, width) => (
           <WallCard
             record={wall}
