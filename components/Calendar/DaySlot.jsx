@@ -39,9 +39,11 @@ export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
 
   return (
     <Touchable
+      testID="day-slot"
       aria-label={describeDay({ dayDate, today, stampCount: stamps?.length })}
       disabled={isDisabled}
       onPress={openDay}
+      disabledStyle={styles.disabled}
       style={[styles.target, { width, height: Math.max(size + SLOT_GAP, MIN_TARGET_SIZE) }]}
     >
       <View ref={faceRef} collapsable={false} style={[styles.face, { width: size, height: size }]}>
@@ -65,6 +67,8 @@ export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
 
 const styles = StyleSheet.create({
   target: { alignItems: "center", justifyContent: "center" },
+  // The missing outline marks a disabled day, so its number stays legible.
+  disabled: { opacity: 0.75 },
   face: { alignItems: "center", justifyContent: "center" },
   outline: {
     position: "absolute",
