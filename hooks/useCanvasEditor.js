@@ -5,6 +5,7 @@ import { useDatabase } from "../contexts/DatabaseContext";
 import { useDialogs } from "../contexts/DialogContext";
 import { useEntitlement } from "../contexts/EntitlementContext";
 import { calculateFrontZ, removeElement, updateElement } from "../db/canvasElements";
+import { constrainTextY } from "../utils/canvasGeometry";
 import { useHardwareBack } from "./useHardwareBack";
 
 export const CAPTION_PROMPT = {
@@ -38,10 +39,12 @@ export function useCanvasEditor(type, elements, runEdit) {
     canBringToFront: selectedElement !== undefined && selectedElement !== elements.at(-1),
     bringToFront: (id) => changeElement(id, { z: calculateFrontZ(elements) }),
     removeElement: (id) => runEdit(() => removeElement(database, type, id)),
-    editText: ({ id, text: initialValue }) =>
+    editText: ({ id, text: initialValue, y, scale }) =>
       runEdit(async () => {
         const text = await requestText({ ...CAPTION_PROMPT, title: "Edit caption", initialValue });
-        return text && updateElement(database, type, id, { text });
+        return (
+          text && updateElement(database, type, id, { text, y: constrainTextY({ text, y, scale }) })
+        );
       })
   };
 }

@@ -66,6 +66,12 @@ export function clampNumber(value, min, max) {
   return Math.min(max, Math.max(min, value));
 }
 
+/** Returns the nearest `y` at which `text` at `scale` lies within the height of a page. */
+export function constrainTextY({ text, y, scale }) {
+  const margin = Math.min(0.5, (estimateTextHeight(text) * scale * PAGE_CANVAS.aspectRatio) / 2);
+  return clampNumber(y, margin, 1 - margin);
+}
+
 /** Returns the equivalent angle from -180 (inclusive) to 180 (exclusive). */
 export function normalizeAngle(angleDeg) {
   "worklet";

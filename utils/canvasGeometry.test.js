@@ -1,6 +1,12 @@
 import * as fc from "fast-check";
 import { RECORD_SCHEMAS } from "../db/recordSchemas";
-import { calculateWallStampRatio, constrainPose, PAGE_CANVAS, WALL_CANVAS } from "./canvasGeometry";
+import {
+  calculateWallStampRatio,
+  constrainPose,
+  constrainTextY,
+  PAGE_CANVAS,
+  WALL_CANVAS
+} from "./canvasGeometry";
 
 const ID = "00000000-0000-4000-8000-000000000001";
 const FIELDS = { wallId: ID, pageId: ID, stampId: ID, kind: "stamp", text: null, z: 0 };
@@ -32,4 +38,18 @@ test("wraps the rotation of a page element", () => {
 test("shrinks wall stamps only once the wall is full", () => {
   expect(calculateWallStampRatio(9)).toBe(calculateWallStampRatio(1));
   expect(calculateWallStampRatio(20)).toBeLessThan(calculateWallStampRatio(9));
+});
+
+describe("constrainTextY", () => {
+  test("keeps the position of a caption that fits", () => {
+    expect(constrainTextY({ text: "Low tide", y: 0.8, scale: 1 })).toBe(0.8);
+  });
+
+  test("moves a long caption away from the bottom edge", () => {
+    expect(constrainTextY({ text: "a".repeat(200), y: 0.8, scale: 1 })).toBeCloseTo(0.64);
+  });
+
+  test("centers a caption that is taller than the page", () => {
+    expect(constrainTextY({ text: "a".repeat(200), y: 0.8, scale: 3 })).toBe(0.5);
+  });
 });
