@@ -1,5 +1,5 @@
 import BookHeartIcon from "lucide-react-native/icons/book-heart";
-import TrashIcon from "lucide-react-native/icons/trash";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import ActionButton from "../components/common/ActionButton";
 import EmptyState from "../components/common/EmptyState";
@@ -29,7 +29,7 @@ export default function EarlierDiaryScreen() {
   });
   const erasing = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
-      icon: TrashIcon,
+      icon: Trash2Icon,
       title: "Erase the earlier diary?",
       message: "This phone may hold the only copy of its stamps. This can’t be undone.",
       confirmLabel: "Erase diary",

@@ -46,7 +46,7 @@ test("deleting the filtered album returns the Collection to all stamps", async (
 
   await getButton(page, "Albums").tap();
   await getButton(page, "Options for Pets").tap();
-  await page.getByText("Delete", { exact: true }).tap();
+  await page.getByText("Delete album", { exact: true }).tap();
   await getButton(page, "Delete album").tap();
   await expect(getButton(page, "Pets, 1 stamp")).toBeHidden();
   await getButton(page, "Back").tap();

@@ -1,13 +1,18 @@
 import { useActionSheet } from "@expo/react-native-action-sheet";
+import XIcon from "lucide-react-native/icons/x";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, TEXT_VARIANTS } from "../constants/theme";
 import { useTheme } from "./useTheme";
 
-/** Returns `showActionMenu({ title, actions: [{ label, onPress, isDestructive }] })`. */
+/** Returns `showActionMenu({ title, actions: [{ label, icon, onPress, isDestructive }] })`. */
 export function useActionMenu() {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+
+  function renderIcon({ icon: Icon, isDestructive }) {
+    return <Icon size={22} color={isDestructive ? colors.danger : colors.textMuted} />;
+  }
 
   return function showActionMenu({ title, actions }) {
     showActionSheetWithOptions(
@@ -21,11 +26,12 @@ export function useActionMenu() {
         tintColor: colors.text,
         userInterfaceStyle: isDark ? "dark" : "light",
         // iOS shows its own sheet and ignores the remaining options.
+        icons: [...actions, { icon: XIcon }].map(renderIcon),
         destructiveColor: colors.danger,
         titleTextStyle: { ...TEXT_VARIANTS.heading, color: colors.text },
         textStyle: TEXT_VARIANTS.body,
         containerStyle: {
-          backgroundColor: colors.surface,
+          backgroundColor: colors.background,
           borderTopLeftRadius: RADII.card,
           borderTopRightRadius: RADII.card,
           paddingHorizontal: 14,

@@ -1,3 +1,4 @@
+import PencilIcon from "lucide-react-native/icons/pencil";
 import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { MAX_NAME_LENGTH } from "../constants/limits";
 import { useDatabase } from "../contexts/DatabaseContext";
@@ -29,7 +30,7 @@ export function useAlbumMenu() {
     const isConfirmed = await requestConfirmation({
       icon: Trash2Icon,
       title: `Delete “${album.name}”?`,
-      message: "Only the album goes. Its stamps stay in your Collection.",
+      message: "Its stamps stay in your Collection.",
       confirmLabel: "Delete album",
       isDestructive: true
     });
@@ -43,9 +44,14 @@ export function useAlbumMenu() {
     showActionMenu({
       title: album.name,
       actions: [
-        { label: "Rename", onPress: () => guardWrite(() => requestRename(album)) },
         {
-          label: "Delete",
+          label: "Rename album",
+          icon: PencilIcon,
+          onPress: () => guardWrite(() => requestRename(album))
+        },
+        {
+          label: "Delete album",
+          icon: Trash2Icon,
           isDestructive: true,
           onPress: () => guardWrite(() => requestDeletion(album, onDeleted))
         }

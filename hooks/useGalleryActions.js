@@ -1,5 +1,6 @@
 import { router } from "expo-router";
-import TrashIcon from "lucide-react-native/icons/trash";
+import PencilIcon from "lucide-react-native/icons/pencil";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "../constants/limits";
 import { useDatabase } from "../contexts/DatabaseContext";
 import { useDialogs } from "../contexts/DialogContext";
@@ -11,7 +12,7 @@ import { useWriteGuard } from "./useWriteGuard";
 const SUBJECTS = {
   wall: {
     prompt: { label: "Wall name", placeholder: "Spring, so far", maxLength: MAX_NAME_LENGTH },
-    deletionMessage: "Its stamps stay in your collection.",
+    deletionMessage: "Its stamps stay in your Collection.",
     createRecord: createWall,
     renameRecord: renameWall,
     deleteRecord: deleteWall
@@ -22,7 +23,7 @@ const SUBJECTS = {
       placeholder: "Lisbon weekend",
       maxLength: MAX_TITLE_LENGTH
     },
-    deletionMessage: "Its pages and captions go with it. Its stamps stay in your collection.",
+    deletionMessage: "Its pages and captions go with it. Its stamps stay in your Collection.",
     createRecord: createScrapbook,
     renameRecord: renameScrapbook,
     deleteRecord: deleteScrapbook
@@ -37,7 +38,7 @@ export function useGalleryActions(type) {
   const showActionMenu = useActionMenu();
   const guardWrite = useWriteGuard();
 
-  const openRecord = (id) => router.push(`/${type}s/${id}`);
+  const openRecord = (id) => router.navigate(`/${type}s/${id}`);
 
   /** Resolves to the new record's id, if it was created. */
   function requestCreation() {
@@ -64,7 +65,7 @@ export function useGalleryActions(type) {
 
     async function requestDeletion() {
       const isConfirmed = await requestConfirmation({
-        icon: TrashIcon,
+        icon: Trash2Icon,
         title: `Delete “${name}”?`,
         message: deletionMessage,
         confirmLabel: `Delete ${type}`,
@@ -77,8 +78,13 @@ export function useGalleryActions(type) {
     }
 
     return [
-      { label: `Rename ${type}`, onPress: () => runEdit(requestRename) },
-      { label: `Delete ${type}`, isDestructive: true, onPress: () => guardWrite(requestDeletion) }
+      { label: `Rename ${type}`, icon: PencilIcon, onPress: () => runEdit(requestRename) },
+      {
+        label: `Delete ${type}`,
+        icon: Trash2Icon,
+        isDestructive: true,
+        onPress: () => guardWrite(requestDeletion)
+      }
     ];
   }
 

@@ -1,4 +1,4 @@
-import TrashIcon from "lucide-react-native/icons/trash";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { useDatabase } from "../contexts/DatabaseContext";
 import { useDialogs } from "../contexts/DialogContext";
@@ -39,9 +39,9 @@ export function useScrapbookPages(scrapbookId, pageIds) {
     const isConfirmed =
       elements.length === 0 ||
       (await requestConfirmation({
-        icon: TrashIcon,
+        icon: Trash2Icon,
         title: `Delete page ${pageIndex + 1}?`,
-        message: "Its captions go with it. Its stamps stay in your collection.",
+        message: "Its captions go with it. Its stamps stay in your Collection.",
         confirmLabel: "Delete page",
         isDestructive: true
       }));

@@ -1,4 +1,6 @@
 import { router } from "expo-router";
+import CameraIcon from "lucide-react-native/icons/camera";
+import ImageIcon from "lucide-react-native/icons/image";
 import StampIcon from "lucide-react-native/icons/stamp";
 import { useEffect, useRef } from "react";
 import { useAppLock } from "../contexts/AppLockContext";
@@ -98,8 +100,8 @@ export function useStampCreation() {
       showActionMenu({
         title: `Add a stamp for ${formatDayDate(dayDate, "d MMMM")}`,
         actions: [
-          { label: "Camera", onPress: () => openPicker(dayDate, "camera") },
-          { label: "Library", onPress: () => openPicker(dayDate, "library") }
+          { label: "Camera", icon: CameraIcon, onPress: () => openPicker(dayDate, "camera") },
+          { label: "Library", icon: ImageIcon, onPress: () => openPicker(dayDate, "library") }
         ]
       });
     });

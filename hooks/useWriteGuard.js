@@ -15,7 +15,7 @@ export function useWriteGuard() {
   return useCallback(
     async (operation) => {
       if (!isEntitled) {
-        router.push("/paywall");
+        router.navigate("/paywall");
         return undefined;
       }
       try {

@@ -26,7 +26,7 @@ export default function MembershipScreen() {
         </AppText>
         <View style={styles.actions}>
           {!membership.isEntitled && (
-            <ActionButton label="See plans" onPress={() => router.push("/paywall")} />
+            <ActionButton label="See plans" onPress={() => router.navigate("/paywall")} />
           )}
           <ActionButton
             variant="secondary"

@@ -39,7 +39,7 @@ export default function CalendarScreen() {
 
   const header = (
     <TitleHeader title="Calendar">
-      <IconAction icon={SearchIcon} label="Search" onPress={() => router.push("/search")} />
+      <IconAction icon={SearchIcon} label="Search" onPress={() => router.navigate("/search")} />
     </TitleHeader>
   );
   if (isFirstSync && !lastDayDate) {

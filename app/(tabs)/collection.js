@@ -7,10 +7,10 @@ import EmptyAlbum from "../../components/Albums/EmptyAlbum";
 import AlbumFilterChips from "../../components/Collection/AlbumFilterChips";
 import DownloadProgress from "../../components/Collection/DownloadProgress";
 import EmptyCollection from "../../components/Collection/EmptyCollection";
-import ReadOnlyNotice from "../../components/Collection/ReadOnlyNotice";
 import SelectionHeader from "../../components/Collection/SelectionHeader";
 import StampBrowser from "../../components/Collection/StampBrowser";
 import IconAction from "../../components/common/IconAction";
+import ReadOnlyNotice from "../../components/common/ReadOnlyNotice";
 import Screen from "../../components/common/Screen";
 import TitleHeader from "../../components/Header/TitleHeader";
 import { getLastDayDate } from "../../db/stampQueries";
@@ -33,8 +33,8 @@ export default function CollectionScreen() {
           onPress={selection.startSelection}
         />
       )}
-      <IconAction icon={SearchIcon} label="Search" onPress={() => router.push("/search")} />
-      <IconAction icon={FolderIcon} label="Albums" onPress={() => router.push("/albums")} />
+      <IconAction icon={SearchIcon} label="Search" onPress={() => router.navigate("/search")} />
+      <IconAction icon={FolderIcon} label="Albums" onPress={() => router.navigate("/albums")} />
     </TitleHeader>
   );
   const emptyState = albumId === null ? <EmptyCollection /> : <EmptyAlbum albumId={albumId} />;

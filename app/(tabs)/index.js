@@ -2,16 +2,15 @@ import { useLocalSearchParams, useScrollToTop } from "expo-router";
 import { useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import LoadingState from "../../components/common/LoadingState";
+import ReadOnlyNotice from "../../components/common/ReadOnlyNotice";
 import Screen from "../../components/common/Screen";
 import EmptyDayCard from "../../components/Today/EmptyDayCard";
 import FilledDayCard from "../../components/Today/FilledDayCard";
 import OnThisDay from "../../components/Today/OnThisDay";
 import PhotoSourceButtons from "../../components/Today/PhotoSourceButtons";
-import ReadOnlyNotice from "../../components/Today/ReadOnlyNotice";
 import RecentDays from "../../components/Today/RecentDays";
 import TodayHeader from "../../components/Today/TodayHeader";
 import { GUTTERS } from "../../constants/theme";
-import { useEntitlement } from "../../contexts/EntitlementContext";
 import { listStampsByDays } from "../../db/stampQueries";
 import { useContentWidth } from "../../hooks/useContentWidth";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -23,7 +22,6 @@ const RECENT_DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
 export default function TodayScreen() {
   const { savedStampId } = useLocalSearchParams();
-  const { isEntitled } = useEntitlement();
   const today = useToday();
   const makeStamp = useStampCreation();
   const scrollRef = useRef(null);
@@ -63,7 +61,7 @@ export default function TodayScreen() {
                 isProminent={todayStamps.length === 0}
                 onSelect={(source) => makeStamp({ dayDate: today, source })}
               />
-              {!isEntitled && <ReadOnlyNotice />}
+              <ReadOnlyNotice style={styles.notice} />
             </View>
             <RecentDays
               dayDates={recentDayDates}
@@ -83,5 +81,6 @@ export default function TodayScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingVertical: GUTTERS.card },
-  day: { gap: 14, marginHorizontal: GUTTERS.card }
+  day: { gap: 14, marginHorizontal: GUTTERS.card },
+  notice: { marginHorizontal: 0, marginBottom: 0 }
 });

@@ -20,7 +20,7 @@ export default function AccountCard() {
   return (
     <Touchable
       aria-label={`${user.authSubject}, ${membershipText}`}
-      onPress={() => router.push("/membership")}
+      onPress={() => router.navigate("/membership")}
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
       <View style={styles.labels}>

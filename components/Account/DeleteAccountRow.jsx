@@ -1,5 +1,5 @@
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
-import TrashIcon from "lucide-react-native/icons/trash";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { useDatabase } from "../../contexts/DatabaseContext";
 import { useDialogs } from "../../contexts/DialogContext";
 import { useSession } from "../../contexts/SessionContext";
@@ -8,7 +8,7 @@ import { useAsyncAction } from "../../hooks/useAsyncAction";
 import SettingsRow from "../Settings/SettingsRow";
 
 const CONFIRMATION_DIALOG = {
-  icon: TrashIcon,
+  icon: Trash2Icon,
   title: "Delete your account?",
   message:
     "Every stamp, photo, wall and scrapbook is erased from your account and this phone. This can’t be undone, so export your diary first if you’d like a copy.",

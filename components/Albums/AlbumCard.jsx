@@ -14,7 +14,7 @@ export default function AlbumCard({ album, width, onShowMenu }) {
     <View style={[styles.card, { width }]}>
       <Touchable
         aria-label={`${album.name}, ${countText}`}
-        onPress={() => router.push(`/albums/${album.id}`)}
+        onPress={() => router.navigate(`/albums/${album.id}`)}
       >
         <AlbumCover albumId={album.id} size={width} />
         <View style={styles.text}>

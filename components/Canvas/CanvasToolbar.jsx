@@ -2,7 +2,7 @@ import LayersIcon from "lucide-react-native/icons/layers";
 import Undo2Icon from "lucide-react-native/icons/undo-2";
 import { StyleSheet, View } from "react-native";
 import { GUTTERS } from "../../constants/theme";
-import ReadOnlyNotice from "../Collection/ReadOnlyNotice";
+import ReadOnlyNotice from "../common/ReadOnlyNotice";
 import Toolbar from "../common/Toolbar";
 
 /** The screen's own `actions`, followed by To front and Undo, or the read-only notice. */

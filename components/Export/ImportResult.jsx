@@ -16,7 +16,7 @@ export default function ImportResult({ summary }) {
           message={`The archive had no photo for ${formatCount(summary.missingPhotoCount, "stamp")}.`}
         />
       )}
-      <ActionButton label="See my collection" onPress={() => router.dismissTo("/collection")} />
+      <ActionButton label="See my Collection" onPress={() => router.dismissTo("/collection")} />
     </EmptyState>
   );
 }

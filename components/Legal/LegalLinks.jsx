@@ -13,7 +13,7 @@ export default function LegalLinks() {
   return (
     <View style={styles.row}>
       {LINKS.map(({ label, href }) => (
-        <Touchable key={href} role="link" onPress={() => router.push(href)} style={styles.link}>
+        <Touchable key={href} role="link" onPress={() => router.navigate(href)} style={styles.link}>
           <AppText variant="label" color="textMuted" style={styles.label}>
             {label}
           </AppText>

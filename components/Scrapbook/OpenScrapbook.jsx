@@ -1,6 +1,9 @@
 import BookOpenIcon from "lucide-react-native/icons/book-open";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
+import FileXIcon from "lucide-react-native/icons/file-x";
 import PlusIcon from "lucide-react-native/icons/plus";
+import PrinterIcon from "lucide-react-native/icons/printer";
+import ShareIcon from "lucide-react-native/icons/share";
 import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { useActionMenu } from "../../hooks/useActionMenu";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
@@ -32,10 +35,15 @@ export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
     });
     const actions = hasPages
       ? [
-          { label: "Share page", onPress: () => sharePage(id, pages.pageId) },
-          { label: "Print scrapbook", onPress: () => printScrapbook(id) },
+          { label: "Share page", icon: ShareIcon, onPress: () => sharePage(id, pages.pageId) },
+          { label: "Print scrapbook", icon: PrinterIcon, onPress: () => printScrapbook(id) },
           renameAction,
-          { label: "Delete page", isDestructive: true, onPress: pages.requestPageDeletion },
+          {
+            label: "Delete page",
+            icon: FileXIcon,
+            isDestructive: true,
+            onPress: pages.requestPageDeletion
+          },
           deleteAction
         ]
       : [renameAction, deleteAction];

@@ -53,7 +53,7 @@ export default function PageEditor({ pages }) {
 
   function addSignature() {
     if (signatureStrokes === null) {
-      router.push("/redraw-signature");
+      router.navigate("/redraw-signature");
       return undefined;
     }
     return addSignatureToPage(database, pageId);

@@ -10,7 +10,7 @@ export default function ReminderRow() {
     <SettingsRow
       label="Daily reminder"
       value={reminder.isEnabled ? timeLabel : "Off"}
-      onPress={() => router.push("/reminder")}
+      onPress={() => router.navigate("/reminder")}
     />
   );
 }

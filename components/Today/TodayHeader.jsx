@@ -28,13 +28,13 @@ export default function TodayHeader({ today }) {
         icon={SearchIcon}
         label="Search"
         color="onHeader"
-        onPress={() => router.push("/search")}
+        onPress={() => router.navigate("/search")}
       />
       <IconAction
         icon={SettingsIcon}
         label="Settings"
         color="onHeader"
-        onPress={() => router.push("/settings")}
+        onPress={() => router.navigate("/settings")}
       />
     </HeaderFrame>
   );

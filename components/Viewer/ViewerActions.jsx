@@ -12,7 +12,7 @@ export default function ViewerActions({ stamp }) {
   const guardWrite = useWriteGuard();
   const { shareStamp } = usePictureSharing();
   const requestStampDeletion = useStampDeletion();
-  const openRoute = (name) => guardWrite(() => router.push(`/stamps/${stamp.id}/${name}`));
+  const openRoute = (name) => guardWrite(() => router.navigate(`/stamps/${stamp.id}/${name}`));
   const actions = [
     { label: "Edit", icon: PencilIcon, onPress: () => openRoute("edit") },
     { label: "Share", icon: ShareIcon, onPress: () => shareStamp(stamp.id) },

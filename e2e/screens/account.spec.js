@@ -5,6 +5,7 @@ import {
   drawSignature,
   expect,
   openSignInPage,
+  relaunchApp,
   signInWithEmail,
   test
 } from "../fixtures";
@@ -30,13 +31,19 @@ test("Welcome", async ({ page, openApp, server }) => {
 
 test("an ended session and an earlier diary", async ({ page, openApp, server }) => {
   const account = await createAccount(server);
-  await openApp({ account });
+  await openApp({ account, seed: SEED });
   await account.sendRequest("DELETE", "/account");
   await captureWithText(page, "Your session ended", "welcome-session-ended");
   await signInWithEmail(page, server, account.user.authSubject);
   await captureWithText(page, "Add it to my account", "earlier-diary");
   await tapButton(page, "Erase it");
   await captureWithText(page, "Erase the earlier diary?", "earlier-diary-erase");
+  await tapButton(page, "Cancel");
+  await page.evaluate(() => {
+    Cache.prototype.put = () => new Promise(() => {});
+  });
+  await tapButton(page, "Add it to my account");
+  await captureWithText(page, "Adding your earlier diary", "earlier-diary-progress");
 });
 
 test("Signature Setup and the Paywall", async ({ page, openApp }) => {
@@ -116,6 +123,19 @@ test("Sync with a server", async ({ page, openApp, server }) => {
   await captureWithText(page, "Syncing…", "sync-running");
   releaseUploads();
   await captureWithText(page, "Up to date", "sync-up-to-date");
+});
+
+test("the first sync on a new device", async ({ page, openApp, server }) => {
+  const pullUrl = `${server.baseUrl}/sync/records?*`;
+  await page.route(pullUrl, (route) => route.fulfill({ status: 503, json: {} }));
+  await openApp({ account: await createAccount(server), path: "/collection" });
+  await captureWithText(page, "We couldn’t fetch your diary yet", "first-sync-failed");
+
+  await page.route(pullUrl, () => {});
+  await relaunchApp(page, "/collection");
+  await captureWithText(page, "Fetching your diary", "first-sync-running");
+  await page.getByRole("tab", { name: "Calendar" }).tap();
+  await captureScreen(page, "first-sync-calendar");
 });
 
 for (const name of ["membership", "privacy", "terms", "credits"]) {

@@ -97,13 +97,32 @@ test("one album", async ({ page, openApp }) => {
   await captureScreen(page, "album");
 
   await tapButton(page, "Album options");
-  await page.getByText("Delete", { exact: true }).tap();
+  await page.getByText("Delete album", { exact: true }).tap();
   await expect(page.getByText("Its stamps stay in your Collection.")).toBeVisible();
   await captureScreen(page, "album-delete");
 
   await relaunchApp(page, `/albums/${buildSeedId("album", 99)}`);
   await expect(page.getByText("This album is gone")).toBeVisible();
   await captureScreen(page, "album-missing");
+});
+
+test("the longest album name", async ({ page, openApp }) => {
+  const stampFields = [{ caption: LONG_CAPTIONS.arabic }, { caption: LONG_CAPTIONS.latin }];
+  await openApp({ path: "/albums", seed: { stampCount: 20, stampFields } });
+  await tapButton(page, "Options for Everyday");
+  await tapButton(page, "Rename album");
+  await page.getByRole("textbox").fill("Everything we saw between Porto and Faro");
+  await tapButton(page, "Save");
+  await expect(page.getByRole("button", { name: /^Everything we saw/ })).toBeVisible();
+  await captureScreen(page, "long-name-albums");
+
+  await relaunchApp(page, "/");
+  await captureScreen(page, "long-name-today");
+  await tapButton(page, "Search");
+  await page.getByRole("searchbox").fill("lisbon");
+  await captureScreen(page, "long-name-search");
+  await page.getByRole("button", { name: /^مشينا/ }).tap();
+  await captureScreen(page, "long-name-viewer");
 });
 
 test("empty album", async ({ page, openApp }) => {

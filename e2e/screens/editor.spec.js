@@ -49,7 +49,7 @@ test("Today with a stamp", async ({ page, openApp }) => {
 
 test("Today without a membership", async ({ page, openApp }) => {
   await openApp({ seed: { stampCount: 20 }, billing: { status: "expired" } });
-  await expect(page.getByText(/Your stamps are yours to keep/)).toBeVisible();
+  await expect(page.getByText("Your diary is read-only.")).toBeVisible();
   await captureScreen(page, "today-read-only");
 });
 
@@ -114,6 +114,16 @@ test("a denied permission", async ({ page, openApp }) => {
   await captureScreen(page, "editor-permission-denied");
 });
 
+test("a denied camera", async ({ page, openApp }) => {
+  await openApp();
+  await page.evaluate(() => {
+    globalThis.devEnvironment.services.photoPicker.requestCameraPermission = async () => false;
+  });
+  await getButton(page, "Camera").tap();
+  await expect(getButton(page, "Open Settings")).toBeVisible();
+  await captureScreen(page, "today-camera-denied");
+});
+
 test("editing a stamp", async ({ page, openApp }) => {
   await openApp({ path: `/stamps/${buildSeedId("stamp", 0)}/edit`, seed: { stampCount: 20 } });
   await expect(getButton(page, "Save changes")).toBeVisible();
@@ -122,6 +132,6 @@ test("editing a stamp", async ({ page, openApp }) => {
 
 test("editing a stamp that is gone", async ({ page, openApp }) => {
   await openApp({ path: `/stamps/${buildSeedId("stamp", 0)}/edit` });
-  await expect(page.getByText("This stamp isn’t here")).toBeVisible();
+  await expect(page.getByText("This stamp is gone")).toBeVisible();
   await captureScreen(page, "edit-stamp-missing");
 });

@@ -36,8 +36,22 @@ test("database error", async ({ page, openApp }) => {
   await expect(page.getByRole("tab", { name: "Today" })).toBeVisible();
   // The browser's SQLite allows one tab, so a second tab cannot open the database.
   const secondPage = await page.context().newPage();
-  await secondPage.addInitScript(() => (globalThis.launchOptions = { hasDevMenu: false }));
+  await secondPage.addInitScript(
+    () => (globalThis.launchOptions = { hasDevMenu: false, hasFontScale: true })
+  );
   await relaunchApp(secondPage);
   await expect(secondPage.getByText("We couldn’t open your diary")).toBeVisible();
   await captureScreen(secondPage, "database-error");
+});
+
+test("render error", async ({ page, openApp }) => {
+  await openApp({ path: "/reminder" });
+  await page.evaluate(() => {
+    globalThis.devEnvironment.services.DateTimePicker = () => {
+      throw new Error("simulated render error");
+    };
+  });
+  await page.getByRole("button", { name: /^Time/ }).tap();
+  await expect(page.getByText("Something went wrong")).toBeVisible();
+  await captureScreen(page, "render-error");
 });

@@ -20,7 +20,7 @@ async function typeAlbumName(name) {
 test("creates the first album from the empty state", async () => {
   openAlbums();
 
-  await pressControl("Make an album");
+  await pressControl("Start an album");
   await typeAlbumName("Walks");
   await pressControl("Create album");
 
@@ -67,7 +67,7 @@ describe("an album with a stamp", () => {
     openAlbums();
 
     await pressControl("Options for Walks");
-    await chooseMenuAction("Rename");
+    await chooseMenuAction("Rename album");
     await typeAlbumName("Hikes");
     await pressControl("Save");
 
@@ -78,7 +78,7 @@ describe("an album with a stamp", () => {
     openAlbums();
 
     await pressControl("Options for Walks");
-    await chooseMenuAction("Delete");
+    await chooseMenuAction("Delete album");
     await screen.findByText(/Its stamps stay in your Collection/);
     await pressControl("Delete album");
 
@@ -86,13 +86,16 @@ describe("an album with a stamp", () => {
     expect(await getStamp(diary.database, stampId)).toMatchObject({ albumId: null });
   });
 
-  test.each(["Rename", "Delete"])("%s opens the Paywall without an entitlement", async (label) => {
-    diary.services.billing.configure({ status: "expired" });
-    const app = openAlbums();
+  test.each(["Rename album", "Delete album"])(
+    "%s opens the Paywall without an entitlement",
+    async (label) => {
+      diary.services.billing.configure({ status: "expired" });
+      const app = openAlbums();
 
-    await pressControl("Options for Walks");
-    await chooseMenuAction(label);
+      await pressControl("Options for Walks");
+      await chooseMenuAction(label);
 
-    await waitFor(() => expect(app.getPathname()).toBe("/paywall"));
-  });
+      await waitFor(() => expect(app.getPathname()).toBe("/paywall"));
+    }
+  );
 });

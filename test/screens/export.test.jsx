@@ -67,7 +67,9 @@ describe("export", () => {
 
     await pressControl("Export my diary");
 
-    expect(await screen.findByText(/1 photo from 14 March 2027 isn’t on this phone/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/1 photo from 14 March 2027 isn’t on this phone/)
+    ).toBeOnTheScreen();
   });
 
   test("offers to download the remaining photos on a metered network", async () => {
@@ -95,7 +97,7 @@ describe("import", () => {
     await importFile(await createTestDiary(), await exportArchive(await createFullDiary()));
     await screen.findByText("2 stamps joined your diary.");
 
-    await pressControl("See my collection");
+    await pressControl("See my Collection");
 
     expect(await screen.findByRole("button", { name: /Rainy walk/ })).toBeOnTheScreen();
   });

@@ -36,7 +36,7 @@ export default function AlbumScreen() {
           <EmptyState
             icon={FolderXIcon}
             title="This album is gone"
-            message="It was deleted, but its stamps are still in your Collection."
+            message="It may have been deleted on another device. Its stamps are still in your Collection."
           >
             <ActionButton label="Show all stamps" onPress={openCollection} />
           </EmptyState>

@@ -34,7 +34,7 @@ export default function AlbumsScreen() {
         title="No albums yet"
         message="Gather stamps that belong together: a trip, a season, a very good dog."
       >
-        <ActionButton label="Make an album" onPress={requestNewAlbum} />
+        <ActionButton label="Start an album" icon={PlusIcon} onPress={requestNewAlbum} />
       </EmptyState>
     );
   }

@@ -23,7 +23,7 @@ export default function EditStampScreen() {
     return (
       <EditorNotice
         icon={StampIcon}
-        title="This stamp isn’t here"
+        title="This stamp is gone"
         message="It may have been deleted on another device. Look for it in Recently deleted."
       />
     );

@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native";
 import { GUTTERS, MIN_TARGET_SIZE, RADII } from "../../constants/theme";
 import { useEntitlement } from "../../contexts/EntitlementContext";
 import { useTheme } from "../../hooks/useTheme";
-import AppText from "../common/AppText";
-import Touchable from "../common/Touchable";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
 
 /** Shown without an entitlement; opens the Paywall. */
-export default function ReadOnlyNotice() {
+export default function ReadOnlyNotice({ style }) {
   const { colors } = useTheme();
   const { isEntitled } = useEntitlement();
   if (isEntitled) {
@@ -17,12 +17,16 @@ export default function ReadOnlyNotice() {
   }
   return (
     <Touchable
-      onPress={() => router.push("/paywall")}
-      style={[styles.notice, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      onPress={() => router.navigate("/paywall")}
+      style={[
+        styles.notice,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        style
+      ]}
     >
       <EyeIcon size={18} color={colors.primary} />
       <AppText variant="label" color="textMuted" style={styles.message}>
-        Your diary is read-only. Making and editing stamps comes with a membership.
+        Your diary is read-only. Making and editing stamps needs a membership.
       </AppText>
       <ChevronRightIcon size={18} color={colors.textMuted} />
     </Touchable>
