@@ -1,10 +1,11 @@
+import { memo } from "react";
 import { POSTMARK_CENTER_RATIO, POSTMARK_SIZE_RATIO } from "../../utils/stampGeometry";
 import Postmark from "./Postmark";
 
 const MIN_STAMP_SIZE_FOR_WAVES = 170;
 
 /** The postmark in its position over the lower right corner of a stamp of `stampSize`. */
-export default function StampPostmark({ dayDate, city, stampSize }) {
+function StampPostmark({ dayDate, city, stampSize }) {
   const size = stampSize * POSTMARK_SIZE_RATIO;
   const offset = stampSize * POSTMARK_CENTER_RATIO - size / 2;
   return (
@@ -17,3 +18,5 @@ export default function StampPostmark({ dayDate, city, stampSize }) {
     />
   );
 }
+
+export default memo(StampPostmark);

@@ -57,7 +57,7 @@ function countStampsOfDay(dayOffset, isAnniversary) {
   return fraction < 0.88 ? 1 : 2;
 }
 
-/** Returns { dayDate, capturedTime } for each stamp, newest first, over about ten years at most. */
+/** Returns { dayDate, capturedTime } for each stamp, newest first. A large diary gets fuller days. */
 function generateStampTimes({ now, today, stampCount, hasStampToday }) {
   const dailyMultiplier = Math.max(1, Math.round(stampCount / TEN_YEAR_DAY_COUNT));
   const times = [];
