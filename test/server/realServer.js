@@ -1,25 +1,11 @@
 import fs from "node:fs";
 import path from "node:path";
 import { Client } from "pg";
-import WebSocket from "ws";
-import { generateClientAddress, startTestServer } from "../../dev/runner/testServer";
+import { startTestServer } from "../../dev/runner/testServer";
+import { createHttpTransport } from "./httpTransport";
 
 /** Covers a cold Cargo build. */
 export const REAL_SERVER_START_TIMEOUT_MS = 1_200_000;
-
-function buildUploadForm({ stampId, bytes }) {
-  const form = new FormData();
-  form.append("stampId", stampId);
-  form.append("file", new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
-  return form;
-}
-
-async function readResponseBody(response) {
-  if (response.headers.get("Content-Type") === "image/jpeg") {
-    return new Uint8Array(await response.arrayBuffer());
-  }
-  return response.status === 204 ? undefined : JSON.parse(await response.text());
-}
 
 /** Starts the Rust server, behind the same interface as the in-memory server. */
 export async function startRealServer() {
@@ -62,26 +48,11 @@ export async function startRealServer() {
   }
 
   return {
+    ...createHttpTransport(server.baseUrl),
     signIn: server.signIn,
     getSentCode: server.waitForCode,
-    openSocket: () => new WebSocket(`${server.baseUrl.replace("http", "ws")}/sync/events`),
     countPhotos: (user) =>
       listMediaPaths(user).filter((filePath) => filePath.endsWith(".original.jpg")).length,
-
-    async sendRequest({ method, path: route, query, authorization, json, upload }) {
-      const response = await fetch(`${server.baseUrl}${route}?${new URLSearchParams(query)}`, {
-        method,
-        headers: {
-          // A restore blocks the event loop, and the server may close an idle connection meanwhile.
-          Connection: "close",
-          "X-Forwarded-For": generateClientAddress(),
-          ...(authorization && { Authorization: authorization }),
-          ...(json && { "Content-Type": "application/json" })
-        },
-        body: upload ? buildUploadForm(upload) : json
-      });
-      return { status: response.status, body: await readResponseBody(response) };
-    },
 
     /** Returns the function that restores the rows and media of `user` and rotates the epoch. */
     async createBackup(user) {
