@@ -71,7 +71,7 @@ module.exports = defineConfig([
   {
     files: TEST_FILES,
     extends: [jestPlugin.configs["flat/recommended"]],
-    rules: { "jest/expect-expect": ["error", { assertFunctionNames: ["expect*"] }] },
+    rules: { "jest/expect-expect": ["error", { assertFunctionNames: ["expect*", "*.expect*"] }] },
     languageOptions: { globals: { ...globals.node, setTimeZone: "readonly" } }
   }
 ]);

@@ -27,13 +27,14 @@ async function sendJsonRequest(method, url, body, headers) {
 
 /**
  * Starts the real server on a free port with a new database, media directory and SMTP catcher.
- * `settings` overrides its environment variables; `profile` is the Cargo profile to build.
+ * `settings` overrides its environment variables; `profile` is the Cargo profile to build;
+ * `clusterUrl` names the PostgreSQL server, if it is not the default one.
  */
-async function startTestServer({ settings: overrides, profile } = {}) {
+async function startTestServer({ settings: overrides, profile, clusterUrl } = {}) {
   const binaryPath = buildServer({ profile });
   const databaseName = `stamplet_test_${randomBytes(6).toString("hex")}`;
   const databaseUrl = postgres.replaceDatabaseName(
-    await postgres.resolveDatabaseUrl(),
+    clusterUrl ?? (await postgres.resolveDatabaseUrl()),
     databaseName
   );
   await postgres.createDatabaseIfMissing(databaseUrl);

@@ -28,7 +28,7 @@ const NEW_STAMP_FIELDS = {
   cropRect: { x: 0, y: 0, w: 1, h: 1 }
 };
 
-function createStampWithPhoto({ database, photoStorage, text, photo }) {
+export function createStampWithPhoto({ database, photoStorage, text, photo }) {
   return createStamp(database, { ...NEW_STAMP_FIELDS, caption: text }, async (paths) => {
     for (const path of Object.values(paths)) {
       await photoStorage.writeBytes(path, photo);
