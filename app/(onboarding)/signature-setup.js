@@ -31,7 +31,7 @@ export default function SignatureSetupScreen() {
   const finishSetup = useEffectEvent(() => {
     updateUser({ onboardingDone: true });
     if (!isEntitled) {
-      router.replace("/paywall?from=setup");
+      router.replace("/paywall");
     }
   });
   useEffect(() => {

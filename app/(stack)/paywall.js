@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams, useNavigation } from "expo-router";
+import { router, useIsFocused, useNavigation } from "expo-router";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
@@ -21,9 +21,10 @@ import {
 } from "../../utils/membershipLabels";
 import { navigateBack } from "../../utils/navigation";
 
-/** Signature Setup opens this with the parameter `from=setup`; no screen is then behind it. */
+const EDITOR_ROUTE_NAMES = ["punch-out", "stamps/[stampId]/edit"];
+
+/** Leads to Today or the read-only Collection, unless that would close an unsaved stamp. */
 export default function PaywallScreen() {
-  const isFirstRun = useLocalSearchParams().from === "setup";
   const navigation = useNavigation();
   const membership = useEntitlement();
   const catalog = useProducts();
@@ -35,10 +36,10 @@ export default function PaywallScreen() {
     if (!navigation.isFocused()) {
       return;
     }
-    if (isFirstRun) {
-      router.replace(isEntitled ? "/" : "/collection");
-    } else {
+    if (navigation.getState().routes.some(({ name }) => EDITOR_ROUTE_NAMES.includes(name))) {
       navigateBack();
+    } else {
+      router.dismissTo(isEntitled ? "/" : "/collection");
     }
   }
 

@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { createServerBilling } from "../../services/billing";
-import { createTestDiary } from "../helpers/diary";
+import { addTestStamp, createTestDiary } from "../helpers/diary";
+import { typeCaption } from "../helpers/editor";
 import { pressControl, renderApp } from "../helpers/renderApp";
 
-const FIRST_RUN_URL = "/paywall?from=setup";
-
-async function openPaywall(billingSettings, url = FIRST_RUN_URL) {
+async function openPaywall(billingSettings, url = "/paywall") {
   const { services } = await createTestDiary();
   services.billing.configure(billingSettings);
   renderApp(services, url);
@@ -37,15 +36,39 @@ test("opens Today after a purchase on the first run", async () => {
   expect(await findSelectedTab("Today")).toBeOnTheScreen();
 });
 
-test("returns to the previous screen after a later purchase", async () => {
+test("opens Today after a later purchase", async () => {
   await openPaywall({ status: "expired" }, "/membership");
   await pressControl("See plans");
 
   await pressControl(/Weekly/, "radio");
   await pressControl("Continue with Weekly");
 
-  expect(await screen.findByRole("heading", { name: "Membership" })).toBeOnTheScreen();
-  expect(screen.getByText(/Weekly member until/)).toBeOnTheScreen();
+  expect(await findSelectedTab("Today")).toBeOnTheScreen();
+});
+
+test("opens the read-only Collection when it is dismissed above another tab", async () => {
+  await openPaywall({ status: "expired" }, "/walls");
+  await pressControl("New wall");
+
+  await pressControl("Close");
+
+  expect(await findSelectedTab("Collection")).toBeOnTheScreen();
+  expect(screen.getByText(/Your diary is read-only/)).toBeOnTheScreen();
+});
+
+test("returns to an unsaved stamp after a purchase", async () => {
+  const diary = await createTestDiary();
+  const stampId = await addTestStamp(diary);
+  diary.services.billing.configure({ status: "expired" });
+  renderApp(diary.services, `/stamps/${stampId}/edit`);
+  await screen.findByLabelText("Caption");
+  await typeCaption("Rainy walk");
+  await pressControl("Save changes");
+
+  await pressControl("Continue with Yearly");
+
+  expect(await screen.findByRole("button", { name: "Save changes" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Caption")).toHaveDisplayValue("Rainy walk");
 });
 
 test("opens the Collection when it is dismissed on the first run", async () => {
@@ -79,7 +102,7 @@ test("shows an error and stays open after a failed purchase", async () => {
 
 test("says that payments are unavailable when the server answers 402", async () => {
   const { services } = await createTestDiary();
-  renderApp({ ...services, createBilling: createServerBilling }, FIRST_RUN_URL);
+  renderApp({ ...services, createBilling: createServerBilling }, "/paywall");
 
   await pressControl(/Weekly/, "radio");
   await pressControl("Continue with Weekly");
