@@ -18,9 +18,8 @@ export default function FilledDayCard({ stamps, savedStampId, stampSize }) {
   const stamp = stamps.find(({ id }) => id === (chosenStampId ?? savedStampId)) ?? stamps.at(-1);
 
   function openViewer(faceRef) {
-    const stampIds = stamps.map(({ id }) => id);
-    const index = stampIds.indexOf(stamp.id);
-    openStamps([...stampIds.slice(index), ...stampIds.slice(0, index)], faceRef);
+    const otherIds = stamps.map(({ id }) => id).filter((id) => id !== stamp.id);
+    openStamps([stamp.id, ...otherIds], faceRef);
   }
 
   return (

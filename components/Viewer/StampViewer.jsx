@@ -17,5 +17,12 @@ export default function StampViewer({ stampIds, sourceFrame, onClosed }) {
   if (!stamps || isEmpty) {
     return null;
   }
-  return <ViewerOverlay stamps={stamps} sourceFrame={sourceFrame} onClosed={onClosed} />;
+  return (
+    <ViewerOverlay
+      stamps={stamps}
+      initialStampId={stampIds[0]}
+      sourceFrame={sourceFrame}
+      onClosed={onClosed}
+    />
+  );
 }

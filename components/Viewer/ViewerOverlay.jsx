@@ -17,11 +17,11 @@ const MAX_CARD_SIZE = 440;
 // The height of the row above the card and the toolbar below it, with their gaps.
 const CONTROLS_HEIGHT = 190;
 
-export default function ViewerOverlay({ stamps, sourceFrame, onClosed }) {
+export default function ViewerOverlay({ stamps, initialStampId, sourceFrame, onClosed }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const [selection, setSelection] = useState({ stampId: stamps[0].id, index: 0 });
+  const [selection, setSelection] = useState({ stampId: initialStampId, index: 0 });
   const [cardFrame, setCardFrame] = useState(null);
   // When the displayed stamp is deleted, the one that now has its index replaces it.
   const stamp =

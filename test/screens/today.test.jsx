@@ -56,6 +56,17 @@ test("opens a stamp in the viewer", async () => {
   expect(await screen.findByRole("button", { name: "Edit" })).toBeOnTheScreen();
 });
 
+test("opens the viewer on the displayed stamp of a day with several", async () => {
+  const diary = await createTestDiary();
+  await addTestStamp(diary, { caption: "Breakfast" });
+  await addTestStamp(diary, { caption: "Dinner" });
+  renderApp(diary.services);
+
+  await pressControl("Dinner, 14 March 2027");
+
+  expect(await screen.findByRole("button", { name: /^Back of Dinner/ })).toBeOnTheScreen();
+});
+
 test("says that the diary is on its way during the first sync", async () => {
   const { services } = await createTestDiary();
   services.server.configure({ delayMs: 10_000 });
