@@ -1,10 +1,10 @@
 import FolderMinusIcon from "lucide-react-native/icons/folder-minus";
 import PlusIcon from "lucide-react-native/icons/plus";
-import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { GUTTERS } from "../../constants/theme";
 import { listAlbums } from "../../db/albums";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useModalResult } from "../../hooks/useModalResult";
 import { formatCount } from "../../utils/text";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
@@ -17,14 +17,14 @@ const COVER_SIZE = 56;
 /** Calls `onClosed` with { albumId } (null for no album), { isNewAlbum: true }, or null on cancel. */
 export default function AlbumPickerSheet({ onClosed }) {
   const albums = useLiveQuery(listAlbums);
-  const [choice, setChoice] = useState(undefined);
+  const { closeModal, modalProps } = useModalResult(onClosed);
 
   function renderAlbum({ item: album }) {
     const countText = formatCount(album.stampCount, "stamp");
     return (
       <Touchable
         aria-label={`${album.name}, ${countText}`}
-        onPress={() => setChoice({ albumId: album.id })}
+        onPress={() => closeModal({ albumId: album.id })}
         style={styles.row}
       >
         <AlbumCover albumId={album.id} size={COVER_SIZE} />
@@ -39,25 +39,20 @@ export default function AlbumPickerSheet({ onClosed }) {
   }
 
   return (
-    <BottomSheet
-      title="Move to album"
-      isVisible={choice === undefined}
-      onDismiss={() => setChoice(null)}
-      onHidden={() => onClosed(choice)}
-    >
+    <BottomSheet title="Move to album" {...modalProps}>
       <FlatList data={albums} renderItem={renderAlbum} style={styles.list} />
       <View style={styles.buttons}>
         <ActionButton
           label="No album"
           icon={FolderMinusIcon}
           variant="secondary"
-          onPress={() => setChoice({ albumId: null })}
+          onPress={() => closeModal({ albumId: null })}
           style={styles.button}
         />
         <ActionButton
           label="New album"
           icon={PlusIcon}
-          onPress={() => setChoice({ isNewAlbum: true })}
+          onPress={() => closeModal({ isNewAlbum: true })}
           style={styles.button}
         />
       </View>

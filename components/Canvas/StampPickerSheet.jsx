@@ -2,6 +2,7 @@ import SunIcon from "lucide-react-native/icons/sun";
 import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GUTTERS } from "../../constants/theme";
+import { useModalResult } from "../../hooks/useModalResult";
 import { formatCount } from "../../utils/text";
 import AlbumFilterChips from "../Collection/AlbumFilterChips";
 import MonthSheetList from "../Collection/MonthSheetList";
@@ -13,7 +14,7 @@ import BottomSheet from "../Modal/BottomSheet";
 export default function StampPickerSheet({ onClosed }) {
   const [albumId, setAlbumId] = useState(null);
   const [selectedIds, setSelectedIds] = useState([]);
-  const [outcome, setOutcome] = useState(null);
+  const { closeModal, modalProps } = useModalResult(onClosed);
 
   const toggleStamp = useCallback(
     ({ id }) =>
@@ -33,13 +34,7 @@ export default function StampPickerSheet({ onClosed }) {
   const hasSelection = selectedIds.length > 0;
 
   return (
-    <BottomSheet
-      title="Choose stamps"
-      isTall
-      isVisible={outcome === null}
-      onDismiss={() => setOutcome({ stampIds: null })}
-      onHidden={() => onClosed(outcome.stampIds)}
-    >
+    <BottomSheet title="Choose stamps" isTall {...modalProps}>
       <AlbumFilterChips albumId={albumId} onChange={setAlbumId} />
       <View style={styles.list}>
         <MonthSheetList
@@ -52,7 +47,7 @@ export default function StampPickerSheet({ onClosed }) {
       <ActionButton
         label={hasSelection ? `Add ${formatCount(selectedIds.length, "stamp")}` : "Add stamps"}
         disabled={!hasSelection}
-        onPress={() => setOutcome({ stampIds: selectedIds })}
+        onPress={() => closeModal(selectedIds)}
         style={styles.button}
       />
     </BottomSheet>

@@ -4,6 +4,7 @@ import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import { useDeferredValue, useMemo, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { GUTTERS, SHADOWS } from "../../constants/theme";
+import { useModalResult } from "../../hooks/useModalResult";
 import { searchCities } from "../../utils/cities";
 import { sanitizeText } from "../../utils/text";
 import AppText from "../common/AppText";
@@ -14,19 +15,13 @@ import CityRow from "./CityRow";
 /** Calls `onClosed` with { type: "city", city }, { type: "location" } or { type: "cancel" }. */
 export default function CitySheet({ city, onClosed }) {
   const [query, setQuery] = useState("");
-  const [choice, setChoice] = useState(null);
+  const { closeModal, modalProps } = useModalResult(onClosed, { type: "cancel" });
   const typedName = sanitizeText(useDeferredValue(query));
   const results = useMemo(() => searchCities(typedName), [typedName]);
-  const chooseCity = (name) => setChoice({ type: "city", city: name });
+  const chooseCity = (name) => closeModal({ type: "city", city: name });
 
   return (
-    <BottomSheet
-      title="Postmark city"
-      isTall
-      isVisible={choice === null}
-      onDismiss={() => setChoice({ type: "cancel" })}
-      onHidden={() => onClosed(choice)}
-    >
+    <BottomSheet title="Postmark city" isTall {...modalProps}>
       <SearchField
         label="Search cities"
         placeholder="Search cities"
@@ -40,7 +35,7 @@ export default function CitySheet({ city, onClosed }) {
             icon={LocateFixedIcon}
             title="Use my location"
             detail="Adds your city to this stamp and to new ones. Only its name is kept."
-            onPress={() => setChoice({ type: "location" })}
+            onPress={() => closeModal({ type: "location" })}
           />
         )}
         {typedName === "" && city !== null && (

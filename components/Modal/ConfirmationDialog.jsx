@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useModalResult } from "../../hooks/useModalResult";
 import { useTheme } from "../../hooks/useTheme";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
@@ -17,14 +17,9 @@ export default function ConfirmationDialog({
   onClosed
 }) {
   const { colors } = useTheme();
-  const [isConfirmed, setIsConfirmed] = useState(null);
+  const { closeModal, modalProps } = useModalResult(onClosed, false);
   return (
-    <ModalFrame
-      label={title}
-      isVisible={isConfirmed === null}
-      onDismiss={() => setIsConfirmed(false)}
-      onHidden={() => onClosed(isConfirmed)}
-    >
+    <ModalFrame label={title} {...modalProps}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {Icon && (
           <StampOutline size={68} style={styles.illustration}>
@@ -41,13 +36,13 @@ export default function ConfirmationDialog({
           <ActionButton
             label={confirmLabel}
             variant={isDestructive ? "danger" : "primary"}
-            onPress={() => setIsConfirmed(true)}
+            onPress={() => closeModal(true)}
           />
           {cancelLabel && (
             <ActionButton
               label={cancelLabel}
               variant="secondary"
-              onPress={() => setIsConfirmed(false)}
+              onPress={() => closeModal(false)}
             />
           )}
         </View>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { GUTTERS } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
+import { useModalResult } from "../../hooks/useModalResult";
 import { useTheme } from "../../hooks/useTheme";
 import ActionButton from "../common/ActionButton";
 import BottomSheet from "./BottomSheet";
@@ -11,14 +12,9 @@ export default function InlineDateTimeSheet({ title, mode, value, onClosed, ...d
   const { DateTimePicker } = useServices();
   const { colors, isDark } = useTheme();
   const [selectedDate, setSelectedDate] = useState(value);
-  const [outcome, setOutcome] = useState(null);
+  const { closeModal, modalProps } = useModalResult(onClosed);
   return (
-    <BottomSheet
-      title={title}
-      isVisible={outcome === null}
-      onDismiss={() => setOutcome({ date: null })}
-      onHidden={() => onClosed(outcome.date)}
-    >
+    <BottomSheet title={title} {...modalProps}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <DateTimePicker
           {...dateLimits}
@@ -30,11 +26,7 @@ export default function InlineDateTimeSheet({ title, mode, value, onClosed, ...d
           onValueChange={(_event, date) => setSelectedDate(date)}
           style={styles.picker}
         />
-        <ActionButton
-          label="Done"
-          onPress={() => setOutcome({ date: selectedDate })}
-          style={styles.button}
-        />
+        <ActionButton label="Done" onPress={() => closeModal(selectedDate)} style={styles.button} />
       </ScrollView>
     </BottomSheet>
   );

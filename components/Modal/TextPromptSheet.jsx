@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { GUTTERS } from "../../constants/theme";
+import { useModalResult } from "../../hooks/useModalResult";
 import { isTextWithinLimit, sanitizeText } from "../../utils/text";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
@@ -21,24 +22,23 @@ export default function TextPromptSheet({
   const inputRef = useRef(null);
   const [value, setValue] = useState(initialValue);
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const [outcome, setOutcome] = useState(null);
+  const { closeModal, modalProps } = useModalResult(onClosed);
   const text = sanitizeText(value);
   const isValid = text !== "" && isTextWithinLimit(text, maxLength);
 
-  const submitText = () => isValid && setOutcome({ text });
-  const discardText = () => setOutcome({ text: null });
+  const submitText = () => isValid && closeModal(text);
+  const discardText = () => closeModal(null);
   const hasUnsavedText = text !== "" && text !== initialValue;
 
   return (
     <BottomSheet
       title={title}
-      isVisible={outcome === null}
+      {...modalProps}
       onDismiss={
         hasUnsavedText && !isAskingToDiscard ? () => setIsAskingToDiscard(true) : discardText
       }
       // Android does not open the keyboard for a field that is focused before its window is shown.
       onShown={() => inputRef.current?.focus()}
-      onHidden={() => onClosed(outcome.text)}
     >
       <ScrollView
         bounces={false}

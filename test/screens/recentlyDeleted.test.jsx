@@ -42,6 +42,17 @@ test("deletes one stamp for good after a confirmation", async () => {
   expect(await listRecentlyDeletedStamps(diary.database)).toMatchObject([{ caption: "Soup" }]);
 });
 
+test("ignores a confirmation that is pressed while the cancelled dialog closes", async () => {
+  openRecentlyDeleted();
+  await pressControl("Delete all for good");
+
+  await pressControl("Cancel");
+  await pressControl("Delete for good");
+
+  await waitFor(() => expect(screen.queryByText("Delete for good")).not.toBeOnTheScreen());
+  expect(await listRecentlyDeletedStamps(diary.database)).toHaveLength(2);
+});
+
 test("deletes every stamp for good after a confirmation", async () => {
   openRecentlyDeleted();
 
