@@ -15,17 +15,23 @@ export default function ReminderScheduler({ reminder }) {
     if (!stampedDayDates) {
       return undefined;
     }
+    // A permission check can answer after the effect that started it has been replaced.
+    let isCurrent = true;
     async function updateSchedule() {
       const isPermitted = reminder.isEnabled && (await notifications.hasPermission());
       const reminders = isPermitted ? planReminders(reminder, stampedDayDates, clock) : [];
       const json = JSON.stringify(reminders);
-      if (json !== scheduledJsonRef.current) {
+      if (isCurrent && json !== scheduledJsonRef.current) {
         scheduledJsonRef.current = json;
         await notifications.scheduleReminders(reminders);
       }
     }
     updateSchedule();
-    return appState.subscribe((status) => status === "active" && updateSchedule());
+    const unsubscribe = appState.subscribe((status) => status === "active" && updateSchedule());
+    return () => {
+      isCurrent = false;
+      unsubscribe();
+    };
   }, [appState, clock, notifications, reminder, stampedDayDates]);
 
   return null;

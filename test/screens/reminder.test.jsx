@@ -83,6 +83,21 @@ test("cancels the schedule when it is switched off", async () => {
   await waitFor(() => expect(services.notifications.reminders).toEqual([]));
 });
 
+test("stays cancelled when an earlier permission check answers late", async () => {
+  const { services } = await createDiaryWithReminder();
+  renderApp(services, "/reminder");
+  await expectNextReminder(services, "2027-03-14T20:00:00");
+  let grantPermission;
+  const permission = new Promise((resolve) => (grantPermission = () => resolve(true)));
+  services.notifications.hasPermission = () => permission;
+  await act(async () => services.appState.setState("active"));
+  await pressControl("Remind me", "switch");
+
+  await act(async () => grantPermission());
+
+  expect(services.notifications.reminders).toEqual([]);
+});
+
 test("opens Today when the reminder is tapped", async () => {
   const { services } = await createDiaryWithReminder();
   renderApp(services);
