@@ -19,7 +19,9 @@ export function createEntitlementStore({ accountStorage, billing, clock }) {
     publishEntitlement(entitlement);
     // No listener means that the account is signed out, and its settings may have been erased.
     if (hasListeners()) {
-      await accountStorage.setValue(CACHE_KEY, entitlement);
+      await accountStorage
+        .setValue(CACHE_KEY, entitlement)
+        .catch((error) => console.warn("Caching the entitlement failed:", error));
     }
     return getState();
   }

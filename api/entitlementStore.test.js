@@ -82,3 +82,12 @@ test("learns of a purchase whose response was lost", async () => {
 
   expect((await entitled).entitlement.status).toBe("trial");
 });
+
+test("completes a purchase whose entitlement cannot be cached", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  const dependencies = createDependencies("none");
+  const store = await launchStore(dependencies);
+  jest.spyOn(dependencies.accountStorage, "setValue").mockRejectedValueOnce(new Error("ENOSPC"));
+
+  await expect(store.purchaseProduct("yearly")).resolves.toMatchObject({ isEntitled: true });
+});

@@ -11,6 +11,8 @@ import { deleteAccount, fetchAccount, patchAccount, refreshToken, revokeSession 
 import { createApiClient } from "./client";
 
 const CACHED_USER_KEY = "session.user";
+const PENDING_CHANGES_KEY = "pendingAccountChanges";
+const TOKEN_REFRESHED_AT_KEY = "tokenRefreshedAt";
 
 /**
  * Holds the signed-in account. The state is { status, user, apiClient, accountStorage }, where
@@ -24,7 +26,7 @@ export function createSessionStore(services) {
   let session = null;
 
   /** Publishes `user`, overlaid with the changes that the server has not received yet. */
-  async function publishUser(user) {
+  function publishUser(user) {
     const {
       apiClient,
       accountStorage,
@@ -44,21 +46,24 @@ export function createSessionStore(services) {
     if (state.apiClient !== apiClient || JSON.stringify(state) !== JSON.stringify(nextState)) {
       setState(nextState);
     }
+  }
+
+  async function saveUser(user) {
+    publishUser(user);
     // Both writes start at once, so that neither can follow the removals of a later sign-out.
     await Promise.all([
-      accountStorage.setValue("pendingAccountChanges", pendingChanges),
-      keyValueStorage.setItem(CACHED_USER_KEY, JSON.stringify(currentUser))
+      session.accountStorage.setValue(PENDING_CHANGES_KEY, session.pendingChanges),
+      keyValueStorage.setItem(CACHED_USER_KEY, JSON.stringify(getState().user))
     ]);
   }
 
   async function startSession(token, user) {
-    await registerDiary(keyValueStorage, user);
     const accountStorage = createAccountStorage(keyValueStorage, user.id);
     const newSession = {
       token,
       accountStorage,
       earlierUserIds: await listEarlierUserIds(keyValueStorage, user),
-      pendingChanges: await accountStorage.getValue("pendingAccountChanges"),
+      pendingChanges: await accountStorage.getValue(PENDING_CHANGES_KEY),
       apiClient: createApiClient({
         apiConfig,
         getToken: () => newSession.token,
@@ -66,7 +71,7 @@ export function createSessionStore(services) {
       })
     };
     session = newSession;
-    await publishUser(user);
+    publishUser(user);
   }
 
   async function endSession(status) {
@@ -77,7 +82,7 @@ export function createSessionStore(services) {
   }
 
   async function refreshTokenDaily(activeSession, signal) {
-    const refreshedAt = await activeSession.accountStorage.getValue("tokenRefreshedAt");
+    const refreshedAt = await activeSession.accountStorage.getValue(TOKEN_REFRESHED_AT_KEY);
     if (Math.abs(clock.now() - refreshedAt) < millisecondsInDay) {
       return;
     }
@@ -87,7 +92,7 @@ export function createSessionStore(services) {
       await tokenStorage.setToken(token);
     }
     if (session === activeSession) {
-      await session.accountStorage.setValue("tokenRefreshedAt", clock.now());
+      await session.accountStorage.setValue(TOKEN_REFRESHED_AT_KEY, clock.now());
     }
   }
 
@@ -95,7 +100,7 @@ export function createSessionStore(services) {
     getState,
     subscribe,
 
-    /** Starts the cached session without using the network. */
+    /** Starts the cached session. It needs neither the network nor free storage. */
     async restoreSession() {
       const erasedUserIds = await eraseMarkedDiaries(services);
       const token = await tokenStorage.getToken();
@@ -109,8 +114,11 @@ export function createSessionStore(services) {
     async signIn() {
       const credentials = await signInFlow.authorize();
       if (credentials) {
-        await tokenStorage.setToken(credentials.token);
-        await startSession(credentials.token, credentials.user);
+        const { token, user } = credentials;
+        await tokenStorage.setToken(token);
+        await registerDiary(keyValueStorage, user);
+        await keyValueStorage.setItem(CACHED_USER_KEY, JSON.stringify(user));
+        await startSession(token, user);
       }
     },
 
@@ -141,13 +149,13 @@ export function createSessionStore(services) {
     /** Stops offering the diary of `earlierUserId`. If it still exists, the next launch offers it. */
     dismissEarlierDiary() {
       session.earlierUserIds = session.earlierUserIds.slice(1);
-      return publishUser(getState().user);
+      publishUser(getState().user);
     },
 
     /** Applies `changes` at once; `syncAccount` sends them to the server. */
     updateUser(changes) {
       session.pendingChanges = { ...session.pendingChanges, ...changes };
-      return publishUser(getState().user);
+      return saveUser(getState().user);
     },
 
     /** Sends pending account changes, reads the server's copy and keeps the token valid. */
@@ -163,7 +171,7 @@ export function createSessionStore(services) {
       if (session.pendingChanges === pendingChanges) {
         session.pendingChanges = null;
       }
-      await publishUser(user);
+      await saveUser(user);
       await refreshTokenDaily(activeSession, signal);
     }
   };

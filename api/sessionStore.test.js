@@ -27,6 +27,15 @@ describe("restoring", () => {
     expect(store.getState()).toMatchObject({ status: "signedIn", user });
   });
 
+  test("starts the cached session while storage is full", async () => {
+    const { services, user } = await createTestDiary();
+    jest.spyOn(services.keyValueStorage, "setItem").mockRejectedValue(new Error("ENOSPC"));
+
+    const store = await launchStore(services);
+
+    expect(store.getState()).toMatchObject({ status: "signedIn", user });
+  });
+
   test("discards a token that survived an uninstall without its user", async () => {
     const { services } = await createTestDiary();
     await services.keyValueStorage.multiRemove(await services.keyValueStorage.getAllKeys());

@@ -25,7 +25,7 @@ export default function EarlierDiaryScreen() {
   const merging = useAsyncAction(async () => {
     setProgress(NO_PROGRESS);
     await mergeEarlierDiary(services, database, earlierUserId, setProgress);
-    await dismissEarlierDiary();
+    dismissEarlierDiary();
   });
   const erasing = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -37,7 +37,7 @@ export default function EarlierDiaryScreen() {
     });
     if (isConfirmed) {
       await eraseEarlierDiary(services, earlierUserId);
-      await dismissEarlierDiary();
+      dismissEarlierDiary();
     }
   });
 
