@@ -4,16 +4,10 @@ import ActionButton from "../components/common/ActionButton";
 import EmptyState from "../components/common/EmptyState";
 import Screen from "../components/common/Screen";
 import { useSession } from "../contexts/SessionContext";
-
-function getHomePath(user) {
-  if (user === null) {
-    return "/welcome";
-  }
-  return user.onboardingDone ? "/" : "/signature-setup";
-}
+import { getHomePath } from "../utils/navigation";
 
 export default function UnknownLinkScreen() {
-  const { user } = useSession();
+  const homePath = getHomePath(useSession());
   return (
     <Screen>
       <EmptyState
@@ -21,10 +15,7 @@ export default function UnknownLinkScreen() {
         title="Address unknown"
         message="That link doesn’t lead anywhere in Stamplet."
       >
-        <ActionButton
-          label="Back to Stamplet"
-          onPress={() => router.dismissTo(getHomePath(user))}
-        />
+        <ActionButton label="Back to Stamplet" onPress={() => router.dismissTo(homePath)} />
       </EmptyState>
     </Screen>
   );

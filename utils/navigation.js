@@ -17,3 +17,14 @@ export function navigateToTab(path) {
     router.navigate(path);
   }
 }
+
+/** Returns the first route that AppNavigator allows for the state of the session. */
+export function getHomePath({ user, earlierUserId }) {
+  if (user === null) {
+    return "/welcome";
+  }
+  if (earlierUserId) {
+    return "/earlier-diary";
+  }
+  return user.onboardingDone ? "/" : "/signature-setup";
+}

@@ -127,6 +127,14 @@ describe("an earlier diary of the same address", () => {
     expect(services.photoStorage.files.size).toBe(0);
   });
 
+  test("is offered after an unknown link", async () => {
+    renderApp(await createPhoneWithEarlierDiary(), "/no/such/screen");
+
+    await pressControl("Back to Stamplet");
+
+    expect(await screen.findByRole("heading", { name: /earlier diary/ })).toBeOnTheScreen();
+  });
+
   test("is offered again at the next launch when the user decides later", async () => {
     const services = await createPhoneWithEarlierDiary();
     renderApp(services);
