@@ -1,5 +1,6 @@
-import { THUMBNAIL_SIDE_PX } from "../constants/limits";
+import { MAX_PHOTO_SIDE_PX, THUMBNAIL_SIDE_PX } from "../constants/limits";
 import { listStampIdsDeletedSince, mergeRecords } from "../db/mergeRecords";
+import { hasJpegMetadata } from "../utils/jpegMetadata";
 import { buildPhotoPaths } from "../utils/photoPaths";
 import { renderScaledJpeg } from "../utils/photoProcessing";
 import { ArchiveError, requireFreeSpace, throwIfCancelled } from "./archiveError";
@@ -60,12 +61,15 @@ async function storePhoto(services, file, entry, { photoLocalUri, thumbnailLocal
   const bytes = await readZipEntry(file, entry);
   validateJpeg(bytes, path);
   await services.photoStorage.writeBytes(photoLocalUri, bytes);
-  const thumbnailBytes = await renderScaledJpeg(services, photoLocalUri, THUMBNAIL_SIDE_PX).catch(
-    (error) => {
+  const renderJpeg = (widthPx) =>
+    renderScaledJpeg(services, photoLocalUri, widthPx).catch((error) => {
       throw new ArchiveError("invalid_photo", `cannot decode ${path}: ${error.message}`, { path });
-    }
-  );
-  await services.photoStorage.writeBytes(thumbnailLocalUri, thumbnailBytes);
+    });
+  await services.photoStorage.writeBytes(thumbnailLocalUri, await renderJpeg(THUMBNAIL_SIDE_PX));
+  // A photo that was replaced by hand can hold GPS tags. Rendering also applies its orientation.
+  if (hasJpegMetadata(bytes)) {
+    await services.photoStorage.writeBytes(photoLocalUri, await renderJpeg(MAX_PHOTO_SIDE_PX));
+  }
 }
 
 /**

@@ -16,6 +16,7 @@ import {
   importArchive
 } from "../test/helpers/archives";
 import { createTestDiary } from "../test/helpers/diary";
+import { drawQuadrants, encodeJpegWithGps } from "../test/helpers/images";
 
 let source;
 let target;
@@ -237,4 +238,16 @@ describe("stamps deleted since the export", () => {
 
     expect(await readPhoto(source, stampId)).toEqual(photo);
   });
+});
+
+test("stores a replaced photo without its GPS tags", async () => {
+  const taggedBytes = await encodeJpegWithGps(drawQuadrants(64, 64));
+  const editedArchive = editArchive(archive, (files) => {
+    files["photos/2027/2027-03-14.jpg"] = taggedBytes;
+  });
+
+  await importArchive(target, editedArchive);
+
+  expect(taggedBytes.includes("Exif")).toBe(true);
+  expect((await readPhoto(target, source.stampIds[0])).includes("Exif")).toBe(false);
 });

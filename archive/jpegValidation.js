@@ -1,29 +1,17 @@
 // Applies the server's rules for an upload, so that every imported photo can sync.
 import { MAX_PHOTO_SIDE_PX } from "../constants/limits";
+import { listJpegSegments, readUint16, START_OF_SCAN_MARKER } from "../utils/jpegMetadata";
 import { ArchiveError } from "./archiveError";
 
-const START_OF_IMAGE_MARKER = 0xd8;
 const END_OF_IMAGE_MARKER = 0xd9;
-const START_OF_SCAN_MARKER = 0xda;
 // Baseline, extended and progressive Huffman coding.
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
-function readUint16(bytes, offset) {
-  return bytes[offset] * 256 + bytes[offset + 1];
-}
-
 /** Returns the longer side in pixels, or null if `bytes` has no supported frame header. */
 function readLongSide(bytes) {
-  if (bytes[0] !== 0xff || bytes[1] !== START_OF_IMAGE_MARKER) {
-    return null;
-  }
-  let offset = 2;
-  while (bytes[offset] === 0xff && !FRAME_MARKERS.includes(bytes[offset + 1])) {
-    const isFillByte = bytes[offset + 1] === 0xff;
-    offset += isFillByte ? 1 : 2 + readUint16(bytes, offset + 2);
-  }
-  return bytes[offset] === 0xff && offset + 9 < bytes.length
-    ? Math.max(readUint16(bytes, offset + 5), readUint16(bytes, offset + 7))
+  const frame = listJpegSegments(bytes)?.find(({ marker }) => FRAME_MARKERS.includes(marker));
+  return frame
+    ? Math.max(readUint16(bytes, frame.start + 5), readUint16(bytes, frame.start + 7))
     : null;
 }
 

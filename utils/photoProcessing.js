@@ -115,12 +115,13 @@ export function renderStampPhoto(services, photo, photoSize, crop) {
   );
 }
 
-/** Resolves to the stored photo at `path` as JPEG bytes, at most `widthPx` wide. */
-export function renderScaledJpeg(services, path, widthPx) {
-  return processImage(
+/** Resolves to the stored photo at `path` as JPEG bytes without metadata, at most `widthPx` wide. */
+export async function renderScaledJpeg(services, path, widthPx) {
+  const bytes = await processImage(
     services,
     services.photoStorage.resolveUri(path),
     () => {},
     (image) => encodeThumbnail(services, image, JPEG_OPTIONS, widthPx)
   );
+  return removeJpegMetadata(bytes);
 }

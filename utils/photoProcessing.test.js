@@ -106,7 +106,7 @@ test("rejects a file that is not an image", async () => {
 test("removeJpegMetadata rejects a truncated JPEG", async () => {
   const jpeg = await drawQuadrants(60, 60).jpeg().toBuffer();
 
-  expect(() => removeJpegMetadata(jpeg.subarray(0, 100))).toThrow(/no valid segment/);
+  expect(() => removeJpegMetadata(jpeg.subarray(0, 100))).toThrow(/complete JPEG header/);
 });
 
 describe("transparency", () => {
