@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import { useEffect } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
@@ -10,16 +9,13 @@ import {
   moveTouches,
   removeTouch
 } from "../utils/canvasGesture";
+import { playDragStartHaptic } from "../utils/haptics";
 import { useQueryPause } from "./useQueryPause";
 
 function mapPosesById(elements) {
   return Object.fromEntries(
     elements.map(({ id, x, y, rotationDeg, scale }) => [id, { x, y, rotationDeg, scale }])
   );
-}
-
-function playLiftHaptic() {
-  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 }
 
 /**
@@ -64,7 +60,7 @@ export function useCanvasGesture(elements, scene, onGestureEnd) {
       const nextGesture = moveTouches(previousGesture, changedTouches, scene);
       gesture.set(nextGesture);
       if (!previousGesture.hasMoved && getGesturePose(nextGesture, scene)) {
-        scheduleOnRN(playLiftHaptic);
+        scheduleOnRN(playDragStartHaptic);
       }
     })
     .onTouchesUp(({ changedTouches }) => {

@@ -1,6 +1,14 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 
-/** Plays the impact of a postmark. A device without a vibration motor rejects, which is harmless. */
+// A device without a vibration motor rejects, which is harmless.
+function playImpact(style) {
+  impactAsync(style).catch(() => {});
+}
+
 export function playStampHaptic() {
-  impactAsync(ImpactFeedbackStyle.Heavy).catch(() => {});
+  playImpact(ImpactFeedbackStyle.Heavy);
+}
+
+export function playDragStartHaptic() {
+  playImpact(ImpactFeedbackStyle.Light);
 }

@@ -1,4 +1,3 @@
-import * as Haptics from "expo-haptics";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +5,7 @@ import DraggableFlatList, { ScaleDecorator } from "react-native-draggable-flatli
 import { GUTTERS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { PAGE_CANVAS } from "../../utils/canvasGeometry";
+import { playDragStartHaptic } from "../../utils/haptics";
 import Touchable from "../common/Touchable";
 import PageThumbnail, { THUMBNAIL_CELL_WIDTH, THUMBNAIL_WIDTH } from "./PageThumbnail";
 
@@ -74,7 +74,7 @@ export default function PageStrip({
         activationDistance={8}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={scrollToCurrentPage}
-        onDragBegin={() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)}
+        onDragBegin={playDragStartHaptic}
         onDragEnd={dropPage}
         containerStyle={[styles.list, { width: pageIds.length * THUMBNAIL_CELL_WIDTH }]}
         contentContainerStyle={styles.content}
