@@ -26,11 +26,14 @@ CREATE TABLE records (
     purge_at timestamptz,
     type record_type NOT NULL,
     photo_key text,
-    -- json, not jsonb: the server stores and returns this text without querying it.
-    data json,
+    -- JSON that the server has validated and never queries. The json type would parse it again.
+    data text,
     PRIMARY KEY (user_id, id, type)
 );
-CREATE INDEX records_revision ON records (user_id, revision);
+-- Every revision is positive, so this index has every row, but only a query that repeats the
+-- predicate can use it. Without the predicate, the planner prefers it to the primary key for an
+-- account that is newer than the statistics, and each lookup by id reads the whole account.
+CREATE INDEX records_revision ON records (user_id, revision) WHERE revision > 0;
 CREATE INDEX records_purge_at ON records (purge_at) WHERE purge_at IS NOT NULL;
 
 -- Photos to remove from the media store. An upload adds its own row before it writes and removes

@@ -1,10 +1,9 @@
 use std::net::SocketAddr;
-use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::dev::Server;
 use actix_web::http::header;
-use actix_web::middleware::DefaultHeaders;
+use actix_web::middleware::{DefaultHeaders, from_fn};
 use actix_web::{App, HttpServer, web};
 use anyhow::Context;
 use tokio::sync::Notify;
@@ -12,6 +11,7 @@ use tokio_util::sync::CancellationToken;
 use tracing_actix_web::TracingLogger;
 use utoipa_actix_web::AppExt;
 
+use crate::connection::{KEEP_ALIVE_TIMEOUT, WRITE_BUFFER_BYTES, close_after_large_request};
 use crate::database::connect_database;
 use crate::jobs::schedule_jobs;
 use crate::media::PhotoProcessor;
@@ -23,9 +23,6 @@ use crate::telemetry::RequestSpan;
 use crate::time::Clock;
 
 const CORS_MAX_AGE_SECONDS: usize = 3600;
-/// Longer than the usual 60 seconds of a proxy, so that the proxy closes an idle connection first
-/// and never sends a request on one that the server is closing.
-const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 
 /// A server instance that is bound to its address and ready to run.
 pub struct Application {
@@ -93,12 +90,14 @@ fn bind_server(
             .into_utoipa_app()
             .configure(configure_routes)
             .into_app()
+            .wrap(from_fn(close_after_large_request))
             .wrap(build_default_headers())
             .wrap(build_cors(&cors_origins))
             .wrap(TracingLogger::<RequestSpan>::new())
     })
     .shutdown_signal(shutdown.cancelled_owned())
     .keep_alive(KEEP_ALIVE_TIMEOUT)
+    .h1_write_buffer_size(WRITE_BUFFER_BYTES)
     .tcp_nodelay(true)
     .bind(bind_address)?;
     let address = server.addrs()[0];

@@ -65,6 +65,11 @@ impl BatchMerge {
         MergeOutcome::Accepted
     }
 
+    /// Returns whether `key` had a row before this push.
+    pub fn is_stored(&self, key: RecordKey) -> bool {
+        self.stored.contains_key(&key)
+    }
+
     /// Returns the records to write, in revision order so that a pull reads adjacent rows.
     pub fn list_changed_records(&self) -> Vec<&Record> {
         let mut records: Vec<&Record> = self.changed.values().collect();

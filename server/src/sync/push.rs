@@ -129,7 +129,13 @@ async fn store_records(
         return Ok(());
     }
     let now = state.clock.now();
-    upsert_records(&mut account, &changed_records, now).await?;
+    upsert_records(
+        &mut account,
+        &changed_records,
+        |key| batch.is_stored(key),
+        now,
+    )
+    .await?;
     let photo_keys = &batch.purged_photo_keys;
     schedule_media_deletion(&mut *account.transaction, user_id, photo_keys, now).await?;
     account.commit().await?;

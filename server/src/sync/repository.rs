@@ -20,7 +20,7 @@ pub async fn find_records(
         r#"SELECT stored.type AS "record_type: RecordType", stored.id,
                   stored.updated_at AS "updated_at: Timestamp",
                   stored.deleted_at AS "deleted_at: Timestamp",
-                  stored.data::text, stored.photo_key, stored.revision
+                  stored.data, stored.photo_key, stored.revision
            FROM unnest($2::record_type[], $3::uuid[]) AS pushed (type, id),
            LATERAL (
                SELECT * FROM records
@@ -34,21 +34,32 @@ pub async fn find_records(
     .await
 }
 
-/// Writes `records`, whose keys must be distinct, in one statement.
+/// Writes `records`, whose keys must be distinct, in one statement. `is_stored` returns whether a
+/// key already has a row.
 pub async fn upsert_records(
     account: &mut LockedAccount,
     records: &[&Record],
+    is_stored: impl Fn(RecordKey) -> bool,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let purge_at = now + RECENTLY_DELETED_RETENTION;
+    // New rows skip ON CONFLICT, which costs an index lookup and a WAL record for each.
     sqlx::query!(
-        "INSERT INTO records
+        "WITH pushed (type, id, revision, updated_at, deleted_at, purge_at, photo_key, data) AS (
+             SELECT unnest($2::record_type[]), unnest($3::uuid[]), unnest($4::bigint[]),
+                    unnest($5::timestamptz[]), unnest($6::timestamptz[]),
+                    unnest($7::timestamptz[]), unnest($8::text[]), unnest($9::text[]),
+                    unnest($10::boolean[]) AS is_stored
+         ), inserted AS (
+             INSERT INTO records
+                 (user_id, type, id, revision, updated_at, deleted_at, purge_at, photo_key, data)
+             SELECT $1, type, id, revision, updated_at, deleted_at, purge_at, photo_key, data
+             FROM pushed WHERE NOT is_stored
+         )
+         INSERT INTO records
              (user_id, type, id, revision, updated_at, deleted_at, purge_at, photo_key, data)
-         SELECT $1, type, id, revision, updated_at, deleted_at, purge_at, photo_key, data::json
-         FROM unnest(
-             $2::record_type[], $3::uuid[], $4::bigint[], $5::timestamptz[], $6::timestamptz[],
-             $7::timestamptz[], $8::text[], $9::text[]
-         ) AS pushed (type, id, revision, updated_at, deleted_at, purge_at, photo_key, data)
+         SELECT $1, type, id, revision, updated_at, deleted_at, purge_at, photo_key, data
+         FROM pushed WHERE is_stored
          ON CONFLICT (user_id, id, type) DO UPDATE SET
              revision = excluded.revision, updated_at = excluded.updated_at,
              deleted_at = excluded.deleted_at, purge_at = excluded.purge_at,
@@ -64,6 +75,7 @@ pub async fn upsert_records(
             .then_some(purge_at)) as _,
         collect_column(records, |record| record.photo_key.as_deref()) as _,
         collect_column(records, |record| record.data.as_deref()) as _,
+        collect_column(records, |record| is_stored(record.get_key())) as _,
     )
     .execute(&mut *account.transaction)
     .await?;
@@ -81,7 +93,7 @@ pub async fn list_records_after(
     sqlx::query_as!(
         Record,
         r#"SELECT type AS "record_type: RecordType", id, updated_at AS "updated_at: Timestamp",
-                  deleted_at AS "deleted_at: Timestamp", data::text, photo_key, revision
+                  deleted_at AS "deleted_at: Timestamp", data, photo_key, revision
            FROM records WHERE user_id = $1 AND revision > $2 AND revision > 0
            ORDER BY revision LIMIT $3"#,
         user_id,

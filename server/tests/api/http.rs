@@ -95,3 +95,18 @@ async fn cors_allows_only_the_configured_origins() {
     );
     assert!(!refused.headers.contains_key("Access-Control-Allow-Origin"));
 }
+
+#[tokio::test]
+async fn connection_closes_only_after_a_body_above_16_kib() {
+    let (_app, client) = spawn_signed_in_app().await;
+    let build_body = |byte_count: usize| format!("{:byte_count$}", r#"{"records":[]}"#);
+
+    let at_limit = client.push_text(build_body(16 * 1024)).await;
+    let above_limit = client.push_text(build_body(16 * 1024 + 1)).await;
+
+    assert_eq!(at_limit.expect_status(200).headers.get("Connection"), None);
+    assert_eq!(
+        above_limit.expect_status(200).headers["Connection"],
+        "close"
+    );
+}

@@ -237,3 +237,15 @@ async fn full_account_rejects_new_records_and_accepts_edits() {
     );
     assert_eq!(result["rejected"][0]["code"], "quota_exceeded");
 }
+
+#[tokio::test]
+async fn one_batch_stores_new_and_changed_records() {
+    let (_app, client) = spawn_signed_in_app().await;
+    let mut records = build_records("album", 2);
+    client.store_record(&records[0]).await;
+    records[0]["updatedAt"] = "2099-01-01T00:00:00.000Z".into();
+
+    client.push_records(&records).await.expect_status(200);
+
+    assert_eq!(client.pull_records().await, records);
+}
