@@ -16,23 +16,27 @@ export function calculateSheetGrid(listWidth) {
   return { columnCount, stampSize: Math.floor(gridWidth / columnCount) - SHEET_COLUMN_GAP };
 }
 
-/** Returns a header row and the stamp rows of each month, without reading any stamp. */
+/**
+ * Returns a header row and the stamp rows of each month, without reading any stamp. A stamp row's
+ * `adjacentMonth` is the month of the nearer neighboring sheet, or its own at either end of the list.
+ */
 export function buildSheetRows(monthCounts, columnCount) {
   const rows = [];
-  for (const { month, stampCount } of monthCounts) {
+  monthCounts.forEach(({ month, stampCount }, monthIndex) => {
     rows.push({ type: "header", key: month, month, stampCount });
     for (let startIndex = 0; startIndex < stampCount; startIndex += columnCount) {
       const endIndex = Math.min(startIndex + columnCount, stampCount);
-      const isLast = endIndex === stampCount;
+      const adjacentIndex = monthIndex + (endIndex > stampCount / 2 ? 1 : -1);
       rows.push({
         type: "stamps",
         key: `${month}/${startIndex}`,
         month,
+        adjacentMonth: monthCounts[adjacentIndex]?.month ?? month,
         startIndex,
         endIndex,
-        isLast
+        isLast: endIndex === stampCount
       });
     }
-  }
+  });
   return rows;
 }

@@ -15,6 +15,15 @@ test("splits each month into a header and rows of stamps", () => {
   ]);
 });
 
+test("gives each row of stamps the month of the nearer sheet", () => {
+  const monthCounts = ["2027-03", "2027-01"].map((month) => ({ month, stampCount: 6 }));
+
+  const rows = buildSheetRows(monthCounts, 3).filter(({ type }) => type === "stamps");
+
+  const expectedMonths = ["2027-03", "2027-01", "2027-03", "2027-01"];
+  expect(rows.map(({ adjacentMonth }) => adjacentMonth)).toEqual(expectedMonths);
+});
+
 test.each([
   [320, { columnCount: 3, stampSize: 74 }],
   [390, { columnCount: 3, stampSize: 98 }],

@@ -1,15 +1,15 @@
 import { useLocalSearchParams, useScrollToTop } from "expo-router";
 import { useEffect, useRef } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import LoadingState from "../../components/common/LoadingState";
 import ReadOnlyNotice from "../../components/common/ReadOnlyNotice";
 import Screen from "../../components/common/Screen";
 import EmptyDayCard from "../../components/Today/EmptyDayCard";
 import FilledDayCard from "../../components/Today/FilledDayCard";
-import OnThisDay from "../../components/Today/OnThisDay";
 import PhotoSourceButtons from "../../components/Today/PhotoSourceButtons";
 import RecentDays from "../../components/Today/RecentDays";
 import TodayHeader from "../../components/Today/TodayHeader";
+import TodayList from "../../components/Today/TodayList";
 import { GUTTERS } from "../../constants/theme";
 import { listStampsByDays } from "../../db/stampQueries";
 import { useContentWidth } from "../../hooks/useContentWidth";
@@ -24,7 +24,7 @@ export default function TodayScreen() {
   const { savedStampId } = useLocalSearchParams();
   const today = useToday();
   const makeStamp = useStampCreation();
-  const scrollRef = useRef(null);
+  const listRef = useRef(null);
   const recentDayDates = RECENT_DAY_OFFSETS.map((offset) => addDaysToDayDate(today, offset));
   const recentStamps = useLiveQuery(listStampsByDays, recentDayDates[0], today);
   const todayStamps = recentStamps?.filter((stamp) => stamp.dayDate === today);
@@ -32,55 +32,51 @@ export default function TodayScreen() {
   const stampSize = Math.round(Math.min(useContentWidth() * 0.66, height * 0.31));
 
   usePendingPhotoRecovery();
-  useScrollToTop(scrollRef);
+  useScrollToTop(listRef);
   useEffect(() => {
-    scrollRef.current.scrollTo({ y: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [savedStampId]);
 
   return (
     <Screen isTab header={<TodayHeader today={today} />}>
-      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        {todayStamps ? (
-          <>
-            <View style={styles.day}>
-              {todayStamps.length > 0 ? (
-                <FilledDayCard
-                  key={savedStampId}
-                  stamps={todayStamps}
-                  savedStampId={savedStampId}
-                  stampSize={stampSize}
-                />
-              ) : (
-                <EmptyDayCard
-                  today={today}
-                  stampSize={stampSize}
-                  onPress={() => makeStamp({ dayDate: today })}
-                />
-              )}
-              <PhotoSourceButtons
-                isProminent={todayStamps.length === 0}
-                onSelect={(source) => makeStamp({ dayDate: today, source })}
+      {todayStamps ? (
+        <TodayList ref={listRef} today={today}>
+          <View style={styles.day}>
+            {todayStamps.length > 0 ? (
+              <FilledDayCard
+                key={savedStampId}
+                stamps={todayStamps}
+                savedStampId={savedStampId}
+                stampSize={stampSize}
               />
-              <ReadOnlyNotice style={styles.notice} />
-            </View>
-            <RecentDays
-              dayDates={recentDayDates}
-              today={today}
-              stamps={recentStamps}
-              onAddStamp={(dayDate) => makeStamp({ dayDate })}
+            ) : (
+              <EmptyDayCard
+                today={today}
+                stampSize={stampSize}
+                onPress={() => makeStamp({ dayDate: today })}
+              />
+            )}
+            <PhotoSourceButtons
+              isProminent={todayStamps.length === 0}
+              onSelect={(source) => makeStamp({ dayDate: today, source })}
             />
-            <OnThisDay today={today} />
-          </>
-        ) : (
-          <LoadingState />
-        )}
-      </ScrollView>
+            <ReadOnlyNotice style={styles.notice} />
+          </View>
+          <RecentDays
+            dayDates={recentDayDates}
+            today={today}
+            stamps={recentStamps}
+            onAddStamp={(dayDate) => makeStamp({ dayDate })}
+          />
+        </TodayList>
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: GUTTERS.card },
   day: { gap: 14, marginHorizontal: GUTTERS.card },
   notice: { marginHorizontal: 0, marginBottom: 0 }
 });

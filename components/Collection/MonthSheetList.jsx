@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
+import { NO_SCROLL_ANCHORING } from "../../constants/lists";
 import { GUTTERS } from "../../constants/theme";
 import { useDatabase } from "../../contexts/DatabaseContext";
 import { createSharedQueries } from "../../db/sharedQueries";
@@ -13,13 +14,12 @@ import MonthSheetHeader from "./MonthSheetHeader";
 import MonthSheetRow from "./MonthSheetRow";
 
 const getRowKey = (row) => row.key;
-const getRowType = (row) => row.type;
-// A new month belongs on screen, not above the scroll position.
-const SCROLL_ANCHORING = { disabled: true };
+// A row is recycled only for one with as many cells, so that scrolling mounts no cell.
+const getRowType = (row) => (row.type === "header" ? "header" : row.endIndex - row.startIndex);
 
 /**
  * The stamps of `albumId` (null for all) on month sheets, newest month first. The list is laid out
- * from month counts, and only months with a mounted row are loaded.
+ * from month counts, and only months at or next to a mounted row are loaded.
  *
  * With `selectedIds` (an array) each stamp is a checkbox. `onPressStamp(stamp, viewRef)` and
  * `onLongPressStamp(stamp)` should be stable, because the cells are memoized.
@@ -75,7 +75,7 @@ export default function MonthSheetList({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
     />
   );

@@ -16,6 +16,8 @@ export default function MonthSheetRow({
 }) {
   const { colors } = useTheme();
   const monthStamps = useSharedQuery(monthQueries, row.month);
+  // The next sheet loads before it scrolls in, so that its rows recycle cells without placeholders.
+  useSharedQuery(monthQueries, row.adjacentMonth);
   const stamps = Array.from(
     { length: row.endIndex - row.startIndex },
     (_, columnIndex) => monthStamps?.[row.startIndex + columnIndex]

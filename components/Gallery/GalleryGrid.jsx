@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
+import { NO_SCROLL_ANCHORING } from "../../constants/lists";
 import { GUTTERS } from "../../constants/theme";
 import { useSyncStatus } from "../../contexts/SyncContext";
 import { useContentWidth } from "../../hooks/useContentWidth";
@@ -8,8 +9,6 @@ import FirstSyncState from "../Sync/FirstSyncState";
 
 const COLUMN_GAP = 16;
 const LIST_PADDING = GUTTERS.card - COLUMN_GAP / 2;
-// A new card belongs on screen, not above the scroll position.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** Walls or scrapbooks in columns. `records` is undefined while they load. */
 export default function GalleryGrid({ records, minCardWidth, renderCard, emptyState }) {
@@ -30,7 +29,7 @@ export default function GalleryGrid({ records, minCardWidth, renderCard, emptySt
       numColumns={columnCount}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, cardWidth)}</View>}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
     />
   );

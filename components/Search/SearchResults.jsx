@@ -1,12 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
+import { NO_SCROLL_ANCHORING } from "../../constants/lists";
 import { GUTTERS } from "../../constants/theme";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import SearchResultCard from "./SearchResultCard";
-
-const SCROLL_ANCHORING = { disabled: true };
 
 /** `result` comes from `useStampSearch`. */
 export default function SearchResults({ result, onEndReached }) {
@@ -31,7 +30,7 @@ export default function SearchResults({ result, onEndReached }) {
       onEndReachedThreshold={1}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
     />
   );
