@@ -43,7 +43,7 @@ export const PRIVACY_CONTENT = {
 
 export const TERMS_CONTENT = {
   title: "Terms",
-  summary: "What you make stays yours,\nmember or not.",
+  summary: "What you make stays yours, member or not.",
   sections: [
     {
       heading: "Your account",

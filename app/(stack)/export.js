@@ -2,13 +2,12 @@ import Screen from "../../components/common/Screen";
 import ArchiveChoices from "../../components/Export/ArchiveChoices";
 import TransferStatus from "../../components/Export/TransferStatus";
 import BarHeader from "../../components/Header/BarHeader";
-import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { useArchiveTransfer } from "../../hooks/useArchiveTransfer";
 
 export default function ExportScreen() {
   const { transfer, startExport, startImport, closeTransfer } = useArchiveTransfer();
   return (
-    <Screen header={<BarHeader title="Export and import" sideWidth={MIN_TARGET_SIZE} />}>
+    <Screen header={<BarHeader title="Export and import" />}>
       {transfer ? (
         <TransferStatus
           transfer={transfer}

@@ -6,7 +6,6 @@ import BarHeader from "../../components/Header/BarHeader";
 import DeletedStampList from "../../components/RecentlyDeleted/DeletedStampList";
 import FirstSyncState from "../../components/Sync/FirstSyncState";
 import { RECENTLY_DELETED_DAYS } from "../../constants/limits";
-import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { useSyncStatus } from "../../contexts/SyncContext";
 import { listRecentlyDeletedStamps } from "../../db/stampQueries";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
@@ -34,9 +33,5 @@ export default function RecentlyDeletedScreen() {
     );
   }
 
-  return (
-    <Screen header={<BarHeader title="Recently deleted" sideWidth={MIN_TARGET_SIZE} />}>
-      {renderContent()}
-    </Screen>
-  );
+  return <Screen header={<BarHeader title="Recently deleted" />}>{renderContent()}</Screen>;
 }

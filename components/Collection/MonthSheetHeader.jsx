@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 2,
     paddingTop: 8,
+    paddingBottom: 2,
     paddingHorizontal: 22,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card

@@ -23,12 +23,11 @@ export default function StampSummaryCard({ stamp, detail, faceRef, children }) {
         <AppText
           variant="heading"
           color={stamp.caption ? "text" : "textMuted"}
-          numberOfLines={2}
           style={styles.caption}
         >
           {stamp.caption || "No caption"}
         </AppText>
-        <AppText variant="label" color="textMuted" numberOfLines={2}>
+        <AppText variant="label" color="textMuted">
           {detail}
         </AppText>
         {children}

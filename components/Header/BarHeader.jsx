@@ -1,5 +1,6 @@
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import XIcon from "lucide-react-native/icons/x";
+import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { navigateBack } from "../../utils/navigation";
@@ -7,20 +8,17 @@ import AppText from "../common/AppText";
 import IconAction from "../common/IconAction";
 import HeaderFrame from "./HeaderFrame";
 
-/**
- * The header of a pushed screen: Back (or Close), a centered title, and `children` as actions.
- * `sideWidth` is reserved on each side of the title.
- */
+/** The header of a pushed screen: Back (or Close), a centered title, and `children` as actions. */
 export default function BarHeader({
   title,
   isCloseButton = false,
   onBack = navigateBack,
-  sideWidth = 2 * MIN_TARGET_SIZE,
   children
 }) {
+  const actionsWidth = Math.max(1, Children.count(children)) * MIN_TARGET_SIZE;
   return (
     <HeaderFrame>
-      <View style={[styles.side, { flexBasis: sideWidth }]}>
+      <View style={[styles.side, { flexBasis: actionsWidth }]}>
         <IconAction
           icon={isCloseButton ? XIcon : ChevronLeftIcon}
           label={isCloseButton ? "Close" : "Back"}
@@ -28,11 +26,11 @@ export default function BarHeader({
         />
       </View>
       {title && (
-        <AppText role="heading" variant="barTitle" numberOfLines={1} style={styles.title}>
+        <AppText role="heading" variant="barTitle" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.actions, { flexBasis: sideWidth }]}>{children}</View>
+      <View style={[styles.side, styles.actions, { flexBasis: actionsWidth }]}>{children}</View>
     </HeaderFrame>
   );
 }

@@ -4,7 +4,6 @@ import FileXIcon from "lucide-react-native/icons/file-x";
 import PlusIcon from "lucide-react-native/icons/plus";
 import PrinterIcon from "lucide-react-native/icons/printer";
 import ShareIcon from "lucide-react-native/icons/share";
-import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { useActionMenu } from "../../hooks/useActionMenu";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
 import { useGalleryActions } from "../../hooks/useGalleryActions";
@@ -51,7 +50,7 @@ export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
   }
 
   const header = (
-    <BarHeader title={title} sideWidth={MIN_TARGET_SIZE}>
+    <BarHeader title={title}>
       <IconAction icon={EllipsisIcon} label="Scrapbook options" onPress={showMenu} />
     </BarHeader>
   );

@@ -30,7 +30,7 @@ export default function Chip({ label, accessibilityLabel, icon: Icon, isSelected
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: 240, justifyContent: "center" },
+  target: { minHeight: MIN_TARGET_SIZE, maxWidth: 280, justifyContent: "center" },
   pill: {
     minHeight: 36,
     minWidth: MIN_TARGET_SIZE,

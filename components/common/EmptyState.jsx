@@ -1,10 +1,13 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GUTTERS } from "../../constants/theme";
 import StampIllustration from "../Stamp/StampIllustration";
 import AppText from "./AppText";
 
+const ACTIONS_WIDTH = 260;
+
 /** Fills the screen with an illustration, a title, one sentence and `children` (the next action). */
 export default function EmptyState({ icon, title, message, children }) {
+  const actionsStyle = { maxWidth: ACTIONS_WIDTH * useWindowDimensions().fontScale };
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <StampIllustration icon={icon} />
@@ -14,7 +17,7 @@ export default function EmptyState({ icon, title, message, children }) {
       <AppText color="textMuted" style={styles.message}>
         {message}
       </AppText>
-      {children && <View style={styles.actions}>{children}</View>}
+      {children && <View style={[styles.actions, actionsStyle]}>{children}</View>}
     </ScrollView>
   );
 }
@@ -30,5 +33,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: 24, textAlign: "center" },
   message: { marginTop: 8, maxWidth: 320, textAlign: "center" },
-  actions: { marginTop: 24, width: "100%", maxWidth: 260, gap: 10 }
+  actions: { marginTop: 24, width: "100%", gap: 10 }
 });

@@ -126,7 +126,7 @@ test("Sync with a server", async ({ page, openApp, server }) => {
 });
 
 test("the first sync on a new device", async ({ page, openApp, server }) => {
-  const pullUrl = `${server.baseUrl}/sync/records?*`;
+  const pullUrl = `${server.baseUrl}/sync/records*`;
   await page.route(pullUrl, (route) => route.fulfill({ status: 503, json: {} }));
   await openApp({ account: await createAccount(server), path: "/collection" });
   await captureWithText(page, "We couldn’t fetch your diary yet", "first-sync-failed");
