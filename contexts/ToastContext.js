@@ -9,9 +9,10 @@ const ToastContext = createContext(null);
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
 
-  const showToast = useCallback((message, action) => {
+  const showToast = useCallback((message) => {
     AccessibilityInfo.announceForAccessibility(message);
-    setToast({ message, action });
+    // A new object restarts the timeout when the same message is shown twice.
+    setToast({ message });
   }, []);
 
   useEffect(() => {
@@ -22,14 +23,12 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Toast message={toast.message} action={toast.action} onDismiss={() => setToast(null)} />
-      )}
+      {toast && <Toast message={toast.message} />}
     </ToastContext>
   );
 }
 
-/** Returns `showToast(message, action)`. The optional `action` is { label, onPress }. */
+/** Returns `showToast(message)`. */
 export function useToast() {
   return useContext(ToastContext);
 }
