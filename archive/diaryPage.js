@@ -9,7 +9,7 @@ import { buildPageHtml, buildSignatureHtml, buildWallHtml } from "../print/canva
 import { buildDocumentStart, buildStampCaption, DOCUMENT_END } from "../print/documentHtml";
 import { buildHtml } from "../print/html";
 import { buildStampHtml } from "../print/stampHtml";
-import { formatDayDate, formatMonth } from "../utils/dates";
+import { formatDayDate, formatMonth, getYearOfDate } from "../utils/dates";
 import { formatCount } from "../utils/text";
 
 const TITLE = "My stamp diary";
@@ -78,7 +78,7 @@ function buildMonthSheet(month, stamps, photoPaths) {
 async function writeMonths(reader, { months, years }, photoPaths, writeHtml) {
   for (const year of years) {
     writeHtml(buildHtml`<h2 id="year-${year}">${year}</h2>`);
-    for (const { month } of months.filter((entry) => entry.month.startsWith(year))) {
+    for (const { month } of months.filter((entry) => getYearOfDate(entry.month) === year)) {
       writeHtml(buildMonthSheet(month, await listStampsByMonth(reader, month), photoPaths));
     }
   }
@@ -113,7 +113,7 @@ export async function writeDiaryPage(services, reader, { photoPaths, exportDayDa
   const months = await listMonthCounts(reader);
   const diary = {
     months,
-    years: [...new Set(months.map(({ month }) => formatMonth(month, "yyyy")))],
+    years: [...new Set(months.map(({ month }) => getYearOfDate(month)))],
     walls: await listWalls(reader),
     scrapbooks: await listScrapbooks(reader),
     signatureStrokes: await getSignatureStrokes(reader)

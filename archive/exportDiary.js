@@ -1,6 +1,6 @@
 import { listStampPhotos } from "../db/diaryOverview";
 import { listDiaryRecords } from "../db/mergeRecords";
-import { getCurrentDayDate } from "../utils/dates";
+import { getCurrentDayDate, getYearOfDate } from "../utils/dates";
 import { ArchiveError, requireFreeSpace, throwIfCancelled } from "./archiveError";
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT, MAX_MANIFEST_BYTES } from "./archiveLimits";
 import { writeDiaryPage } from "./diaryPage";
@@ -8,7 +8,7 @@ import { MANIFEST_PATH, writeManifest } from "./manifest";
 import { createZipWriter } from "./zipWriter";
 
 const TEXT_ENTRY_COUNT = 2;
-// Generous estimates of everything but the photos: the embedded fonts, and each record's share of
+// Upper estimates of everything but the photos: the embedded fonts, and each record's share of
 // diary.json, index.html and the ZIP headers.
 const FIXED_OVERHEAD_BYTES = 1024 * 1024;
 const OVERHEAD_BYTES_PER_RECORD = 1024;
@@ -19,7 +19,7 @@ async function planPhotos(photoStorage, stamps) {
   const photos = [];
   for (const { id, dayDate, deletedAt, photoLocalUri } of stamps) {
     if (photoLocalUri !== null && (await photoStorage.hasFile(photoLocalUri))) {
-      const directory = deletedAt === null ? dayDate.slice(0, 4) : "recently-deleted";
+      const directory = deletedAt === null ? getYearOfDate(dayDate) : "recently-deleted";
       const stem = `photos/${directory}/${dayDate}`;
       const useCount = (useCounts.get(stem) ?? 0) + 1;
       useCounts.set(stem, useCount);
@@ -53,7 +53,7 @@ async function writeEntries(services, database, zip, plan, { signal, onProgress 
   const photoPaths = new Map(photos.map(({ id, archivePath }) => [id, archivePath]));
   await zip.addTextEntry(MANIFEST_PATH, (writeText) =>
     writeManifest({ records, photoPaths, exportedAt, signal }, (text) => {
-      // A backup that import would refuse is worse than none.
+      // Import refuses a larger manifest, so export must not write one.
       requireAtMost(`size of ${MANIFEST_PATH}`, writeText(text), MAX_MANIFEST_BYTES);
     })
   );

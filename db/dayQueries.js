@@ -11,6 +11,15 @@ export async function countStampsByDay(reader, dayDate) {
   return stampCount;
 }
 
+/** Returns each dayDate from `firstDayDate` onward that has a live stamp. */
+export async function listStampedDayDates(reader, firstDayDate) {
+  const rows = await reader.listRows(
+    "SELECT DISTINCT day_date FROM stamps WHERE deleted_at IS NULL AND day_date >= ?",
+    [firstDayDate]
+  );
+  return rows.map((row) => row.day_date);
+}
+
 /**
  * Returns stamps from the date of `today` in earlier years, newest first, or from a month ago while
  * the diary is younger than a year. Every lookup uses the day index.

@@ -1,10 +1,9 @@
-import { selectStamps } from "./stampQueries";
+import { countStamps, selectStamps } from "./stampQueries";
 
 /** Returns { stampCount, wallCount, scrapbookCount, newestStamps }, with `limit` newest stamps. */
 export async function getDiaryOverview(reader, limit) {
   const counts = await reader.getRow(
-    `SELECT (SELECT COUNT(*) FROM stamps WHERE deleted_at IS NULL) AS stampCount,
-       (SELECT COUNT(*) FROM walls WHERE deleted_at IS NULL) AS wallCount,
+    `SELECT (SELECT COUNT(*) FROM walls WHERE deleted_at IS NULL) AS wallCount,
        (SELECT COUNT(*) FROM scrapbooks WHERE deleted_at IS NULL) AS scrapbookCount`
   );
   const newestStamps = await selectStamps(
@@ -13,7 +12,7 @@ export async function getDiaryOverview(reader, limit) {
      ORDER BY stamps.day_date DESC, stamps.captured_at DESC, stamps.id DESC LIMIT ?`,
     [limit]
   );
-  return { ...counts, newestStamps };
+  return { ...counts, stampCount: await countStamps(reader), newestStamps };
 }
 
 /** Returns { id, dayDate, deletedAt, photoLocalUri } for each stamp not purged, oldest first. */

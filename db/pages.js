@@ -1,5 +1,4 @@
 import {
-  clampNumber,
   estimateTextHeight,
   PAGE_CANVAS,
   PAGE_SIGNATURE_RATIO,
@@ -7,12 +6,13 @@ import {
   PAGE_TEXT_RATIOS
 } from "../utils/canvasGeometry";
 import { buildNewStampPoses, findOpenPoses } from "../utils/canvasLayout";
+import { clampNumber } from "../utils/numbers";
 import { attachStamps, calculateFrontZ } from "./canvasElements";
 import { listLiveRecords } from "./localWrites";
 import { buildCreateEdit, buildDeleteEdit, buildUpdateEdit, writeEdits } from "./reversibleEdits";
 
 // Text and signatures are tilted by this fraction of a stamp's tilt, so that they read easily.
-const WRITING_TILT_RATIO = 0.25;
+const TEXT_TILT_RATIO = 0.25;
 // This many stamps fit on a page at scale 1.
 const FULL_SIZE_STAMP_COUNT = 3;
 
@@ -115,21 +115,21 @@ export function addStampsToPage(database, pageId, stampIds) {
   );
 }
 
-function addWriting(database, pageId, content, side) {
+function addTextOrSignature(database, pageId, content, side) {
   const area = { aspectRatio: PAGE_CANVAS.aspectRatio, side };
   return addElements(database, pageId, [{ ...content, scale: 1 }], (elements) =>
     findOpenPoses(1, elements, area, Math.random).map((pose) => ({
       ...pose,
-      rotationDeg: pose.rotationDeg * WRITING_TILT_RATIO
+      rotationDeg: pose.rotationDeg * TEXT_TILT_RATIO
     }))
   );
 }
 
 export function addTextToPage(database, pageId, text) {
   const side = Math.max(PAGE_TEXT_RATIOS.maxWidth, estimateTextHeight(text));
-  return addWriting(database, pageId, { kind: "text", text }, side);
+  return addTextOrSignature(database, pageId, { kind: "text", text }, side);
 }
 
 export function addSignatureToPage(database, pageId) {
-  return addWriting(database, pageId, { kind: "signature" }, PAGE_SIGNATURE_RATIO);
+  return addTextOrSignature(database, pageId, { kind: "signature" }, PAGE_SIGNATURE_RATIO);
 }

@@ -32,13 +32,16 @@ function convertRecordToRow({ type, id, updatedAt, deletedAt, data }, syncState)
   return row;
 }
 
-/** Returns the stored records, tombstones included, whose `column` holds one of `values`. */
-export async function listRecordsByColumn(reader, type, column, values) {
-  const rows = await reader.listRows(
-    `SELECT * FROM ${RECORD_TYPES[type].table}
-     WHERE ${column} IN (SELECT value FROM json_each(?))`,
+/** Returns the rows, tombstones included, whose `column` holds one of `values`. */
+export function listRowsByColumn(reader, type, column, values) {
+  return reader.listRows(
+    `SELECT * FROM ${RECORD_TYPES[type].table} WHERE ${column} IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(values)]
   );
+}
+
+export async function listRecordsByColumn(reader, type, column, values) {
+  const rows = await listRowsByColumn(reader, type, column, values);
   return rows.map((row) => convertRowToRecord(type, row));
 }
 

@@ -25,12 +25,16 @@ export function updateStamps(database, stampIds, changes) {
   return database.write((transaction) => updateRecords(transaction, "stamp", stampIds, changes));
 }
 
+async function deletePlacements(transaction, stampIds) {
+  await deleteRecords(transaction, "wallItem", "stamp_id", stampIds);
+  await deleteRecords(transaction, "pageElement", "stamp_id", stampIds);
+}
+
 /** Moves the stamps to Recently deleted and removes them from every wall and page. */
 export function deleteStamps(database, stampIds) {
   return database.write(async (transaction) => {
     await deleteRecords(transaction, "stamp", "id", stampIds);
-    await deleteRecords(transaction, "wallItem", "stamp_id", stampIds);
-    await deleteRecords(transaction, "pageElement", "stamp_id", stampIds);
+    await deletePlacements(transaction, stampIds);
   });
 }
 
@@ -52,8 +56,7 @@ export function restoreStamps(database, stampIds) {
   return database.write(async (transaction) => {
     const restoredIds = await changeRecentlyDeleted(transaction, stampIds, { deletedAt: null });
     // Another device may have placed the stamp before it learned of the deletion.
-    await deleteRecords(transaction, "wallItem", "stamp_id", restoredIds);
-    await deleteRecords(transaction, "pageElement", "stamp_id", restoredIds);
+    await deletePlacements(transaction, restoredIds);
   });
 }
 

@@ -1,6 +1,5 @@
 import { isPurgedStamp, isRecordNewer } from "./recordConflicts";
-import { convertRowToRecord, upsertRecords } from "./recordRows";
-import { RECORD_TYPES } from "./recordTypes";
+import { convertRowToRecord, listRowsByColumn, upsertRecords } from "./recordRows";
 import { NEEDS_UPLOAD } from "./syncPhotos";
 import { groupByType, markRecordsUnsynced } from "./syncStates";
 
@@ -8,7 +7,7 @@ function getPhotoKey(serverRecord) {
   return serverRecord.data?.photoRemoteKey ?? null;
 }
 
-/** A device pulls back its own pushes. Skipping them spares the open screens a query. */
+/** A device pulls back its own pushes. Skipping them avoids refreshing the live queries. */
 function isAlreadyApplied(row, localRecord, serverRecord) {
   return (
     row.sync_state === "synced" &&
@@ -19,10 +18,8 @@ function isAlreadyApplied(row, localRecord, serverRecord) {
 }
 
 async function compareWithLocalRows(transaction, type, serverRecords) {
-  const rows = await transaction.listRows(
-    `SELECT * FROM ${RECORD_TYPES[type].table} WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(serverRecords.map(({ id }) => id))]
-  );
+  const ids = serverRecords.map(({ id }) => id);
+  const rows = await listRowsByColumn(transaction, type, "id", ids);
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const comparison = { serverWinners: [], serverLosers: [], localWinners: [] };
   for (const serverRecord of serverRecords) {

@@ -51,7 +51,7 @@ export function setFilePaths(transaction, variant, pathsById) {
 }
 
 /** Sets `sync_state` of the stamps among `stampIds` whose current version the server holds. */
-export function settleStampStates(transaction, stampIds) {
+export function recomputeStampSyncStates(transaction, stampIds) {
   return transaction.execute(
     `UPDATE stamps SET sync_state = IIF(${NEEDS_UPLOAD}, 'pending', 'synced')
      WHERE id IN ${ID_LIST} AND stored_updated_at = updated_at`,

@@ -1,7 +1,7 @@
 // Reads and changes which rows the server has yet to receive.
 import { listRecordsByColumn } from "./recordRows";
 import { RECORD_TYPES } from "./recordTypes";
-import { buildDownloadCondition, NEEDS_UPLOAD, settleStampStates } from "./syncPhotos";
+import { buildDownloadCondition, NEEDS_UPLOAD, recomputeStampSyncStates } from "./syncPhotos";
 
 const TYPE_ENTRIES = Object.entries(RECORD_TYPES);
 const IS_UNSYNCED = "sync_state != 'synced'";
@@ -62,7 +62,7 @@ export async function markRecordsStored(transaction, records) {
     if (type === "stamp") {
       await updateUnchangedRows(transaction, type, group, "stored_updated_at = updated_at");
       const stampIds = group.map(({ id }) => id);
-      await settleStampStates(transaction, stampIds);
+      await recomputeStampSyncStates(transaction, stampIds);
     } else {
       await updateUnchangedRows(transaction, type, group, "sync_state = 'synced'");
     }
@@ -88,7 +88,7 @@ export function markUploadsFailed(transaction, stamps) {
   );
 }
 
-/** Forgets what the server was known to hold, because it may have been restored from a backup. */
+/** Clears the record of what the server holds, because it may have been restored from a backup. */
 export async function markAllRecordsPending(transaction) {
   for (const [, { table }] of TYPE_ENTRIES) {
     await transaction.execute(`UPDATE ${table} SET sync_state = 'pending'`);

@@ -9,7 +9,7 @@ import { getScrapbook } from "../db/scrapbooks";
 import { getSignatureStrokes } from "../db/signature";
 import { getStamp } from "../db/stampQueries";
 import { getWall } from "../db/walls";
-import { getSharpestPhotoPath, resolveLocalPhoto } from "../print/localPhotos";
+import { getLargestPhotoPath, resolveLocalPhoto } from "../print/localPhotos";
 import { buildFileName } from "../utils/fileNames";
 
 const CANVAS_WIDTH_PX = 1800;
@@ -28,7 +28,7 @@ async function buildStampPicture(database, photoStorage, stampId) {
     title: `Stamp ${stamp.dayDate}`,
     format: "png",
     widthPx: STAMP_PICTURE_WIDTH_PX,
-    photoIds: getSharpestPhotoPath(stamp) ? [stamp.id] : [],
+    photoIds: getLargestPhotoPath(stamp) ? [stamp.id] : [],
     renderPicture: (width, onPhotoLoadEnd) => (
       <StampPicture stamp={stamp} width={width} onPhotoLoadEnd={onPhotoLoadEnd} />
     )
@@ -45,7 +45,7 @@ async function buildCanvasPicture(photoStorage, title, storedElements, renderCan
       stamp: element.stamp && (await resolveLocalPhoto(photoStorage, element.stamp))
     }))
   );
-  const photoElements = elements.filter(({ stamp }) => stamp && getSharpestPhotoPath(stamp));
+  const photoElements = elements.filter(({ stamp }) => stamp && getLargestPhotoPath(stamp));
   return {
     title,
     format: "jpg",

@@ -22,6 +22,6 @@ export async function resolveLocalPhoto(photoStorage, stamp, isFullPhotoRequired
   return { ...stamp, photoLocalUri, thumbnailLocalUri };
 }
 
-export function getSharpestPhotoPath(stamp) {
+export function getLargestPhotoPath(stamp) {
   return stamp.photoLocalUri ?? stamp.thumbnailLocalUri;
 }

@@ -1,6 +1,6 @@
 import { encodeBase64 } from "../utils/base64";
 import { renderScaledJpeg } from "../utils/photoProcessing";
-import { getSharpestPhotoPath, resolveLocalPhoto } from "./localPhotos";
+import { getLargestPhotoPath, resolveLocalPhoto } from "./localPhotos";
 
 /**
  * Returns a Map from stamp id to a JPEG data URL, for `requests` of { stamp, sidePx }. The PDF
@@ -10,7 +10,7 @@ export async function loadPhotoDataUrls(services, requests, signal) {
   const dataUrls = new Map();
   // A stamp that appears twice is rendered once, at the larger size.
   for (const { stamp, sidePx } of [...requests].sort((a, b) => b.sidePx - a.sidePx)) {
-    const path = getSharpestPhotoPath(await resolveLocalPhoto(services.photoStorage, stamp));
+    const path = getLargestPhotoPath(await resolveLocalPhoto(services.photoStorage, stamp));
     if (path !== null && !dataUrls.has(stamp.id) && !signal?.aborted) {
       const bytes = await renderScaledJpeg(services, path, sidePx);
       dataUrls.set(stamp.id, `data:image/jpeg;base64,${encodeBase64(bytes)}`);

@@ -35,7 +35,7 @@ export function createLiveUpdates(context, { onChange, onTokenRefused }) {
 
   return {
     disconnect,
-    /** Replaces an open socket too: after a network change it can be dead without having closed. */
+    /** Replaces an open socket too: after a network change it can be broken without having closed. */
     connect() {
       disconnect();
       failureCount = 0;

@@ -6,7 +6,7 @@ import {
   listStampIdsWithoutCopy,
   markFilesErased,
   setFilePaths,
-  settleStampStates
+  recomputeStampSyncStates
 } from "../db/syncPhotos";
 import { buildPhotoPaths } from "../utils/photoPaths";
 
@@ -26,7 +26,7 @@ export async function storeDownloads({ database, photoStorage, write }, variant,
       }
       await setFilePaths(transaction, variant, pathsById);
       // The server may have lost the photo during the download, which then needs an upload.
-      await settleStampStates(transaction, Object.keys(pathsById));
+      await recomputeStampSyncStates(transaction, Object.keys(pathsById));
     });
   } finally {
     for (const uri of temporaryUrisById.values()) {
@@ -36,13 +36,13 @@ export async function storeDownloads({ database, photoStorage, write }, variant,
 }
 
 /** Clears the path of each file of `stampIds` that no longer exists, so that it downloads again. */
-export function forgetMissingFiles({ photoStorage, write }, stampIds) {
+export function clearMissingFilePaths({ photoStorage, write }, stampIds) {
   return write(async (transaction) => {
     for (const stamp of await listStampFiles(transaction, stampIds)) {
       for (const [variant, field] of Object.entries(PATH_FIELDS)) {
         if (stamp[field] !== null && !(await photoStorage.hasFile(stamp[field]))) {
           await setFilePaths(transaction, variant, { [stamp.id]: null });
-          await settleStampStates(transaction, [stamp.id]);
+          await recomputeStampSyncStates(transaction, [stamp.id]);
         }
       }
     }
@@ -53,13 +53,13 @@ export function forgetMissingFiles({ photoStorage, write }, stampIds) {
  * A crash between a download's move and its commit leaves a photo that no row names. If the server
  * then loses that photo, the file may be its last copy, so it is attached to its stamp for upload.
  */
-export async function recoverUnnamedPhotos({ database, photoStorage, write }) {
+export async function attachOrphanedPhotos({ database, photoStorage, write }) {
   for (const id of await listStampIdsWithoutCopy(database)) {
     const { photoLocalUri } = buildPhotoPaths(database.userId, id);
     if (await photoStorage.hasFile(photoLocalUri)) {
       await write(async (transaction) => {
         await setFilePaths(transaction, "photo", { [id]: photoLocalUri });
-        await settleStampStates(transaction, [id]);
+        await recomputeStampSyncStates(transaction, [id]);
       });
     }
   }

@@ -1,6 +1,6 @@
 import { loadCursor } from "./cursor";
 import { createDownloadTask, createRequestedDownloadTask } from "./download";
-import { erasePurgedFiles, forgetMissingFiles, recoverUnnamedPhotos } from "./localFiles";
+import { erasePurgedFiles, clearMissingFilePaths, attachOrphanedPhotos } from "./localFiles";
 import { pullRecords } from "./pull";
 import { pushRecords } from "./push";
 import { createTaskRunner } from "./taskRunner";
@@ -61,12 +61,12 @@ export function createSyncRunners(
   async function updateLocalFiles({ isRetry }) {
     await erasePurgedFiles(context);
     if (isRetry) {
-      await recoverUnnamedPhotos(context);
+      await attachOrphanedPhotos(context);
       runners.uploads.requestRun();
     }
     const stampIds = [...unreadableStampIds];
     if (stampIds.length > 0) {
-      await forgetMissingFiles(context, stampIds);
+      await clearMissingFilePaths(context, stampIds);
       stampIds.forEach((id) => unreadableStampIds.delete(id));
       requestDownloads();
     }

@@ -1,7 +1,7 @@
 import { postPhoto } from "../api/syncMedia";
 import { listUploads } from "../db/syncPhotos";
 import { markUploadsFailed } from "../db/syncStates";
-import { forgetMissingFiles } from "./localFiles";
+import { clearMissingFilePaths } from "./localFiles";
 import { createFailureList, transferBatch } from "./transferBatch";
 
 // A slow uplink is shared by the whole batch, and each photo has its own timeout.
@@ -20,7 +20,7 @@ export function createUploadTask(context, { uploadedIds, requestPull }) {
       await postPhoto(context, id, photoLocalUri);
       uploadedIds.add(id);
     } else {
-      await forgetMissingFiles(context, [id]);
+      await clearMissingFilePaths(context, [id]);
     }
   }
 

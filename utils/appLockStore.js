@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { createStore } from "./store";
 
-// A user who stays in the camera or another app for longer than this has left the diary.
+// The diary locks even for an external task, such as the camera, that runs longer than this.
 const MAX_EXTERNAL_TASK_MS = 10 * millisecondsInMinute;
 
 /**
@@ -15,7 +15,7 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
     isObscured: false
   });
   let externalTaskCount = 0;
-  let departure = null;
+  let backgroundPeriod = null;
 
   function updateState(changes) {
     setState({ ...getState(), ...changes });
@@ -42,11 +42,12 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
     }
   }
 
-  function handleReturn() {
+  function handleForeground() {
     const mustLock =
-      departure !== null &&
-      (!departure.isExternalTask || clock.now() - departure.time > MAX_EXTERNAL_TASK_MS);
-    departure = null;
+      backgroundPeriod !== null &&
+      (!backgroundPeriod.isExternalTask ||
+        clock.now() - backgroundPeriod.startedAt > MAX_EXTERNAL_TASK_MS);
+    backgroundPeriod = null;
     updateState({ isObscured: false, isLocked: getState().isLocked || mustLock });
     if (mustLock) {
       unlockDiary();
@@ -69,10 +70,10 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
         updateState({ isObscured: true });
       } else if (status === "background") {
         // Android reports the camera, picker and share sheet as going to the background.
-        departure = { time: clock.now(), isExternalTask: externalTaskCount > 0 };
-        updateState({ isLocked: getState().isLocked || !departure.isExternalTask });
+        backgroundPeriod = { startedAt: clock.now(), isExternalTask: externalTaskCount > 0 };
+        updateState({ isLocked: getState().isLocked || !backgroundPeriod.isExternalTask });
       } else if (status === "active") {
-        handleReturn();
+        handleForeground();
       }
     }
   };

@@ -1,5 +1,6 @@
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
-import { parseDayDate } from "./dates";
+import { getYearOfDate, parseDayDate } from "./dates";
+import { padToTwoDigits } from "./numbers";
 
 export const DAYS_PER_WEEK = 7;
 
@@ -8,17 +9,11 @@ const WEEKDAY_INITIALS = ["S", "M", "T", "W", "T", "F", "S"];
 const LAST_EARLY_DAY = 14;
 const MIN_LISTED_YEAR_COUNT = 6;
 
-function padNumber(number) {
-  return String(number).padStart(2, "0");
-}
-
-/** `date` is a dayDate or a month. */
-export function getYearOfDate(date) {
-  return Number(date.slice(0, 4));
-}
-
 export function listMonthsOfYear(year) {
-  return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => `${year}-${padNumber(index + 1)}`);
+  return Array.from(
+    { length: MONTHS_PER_YEAR },
+    (_, index) => `${year}-${padToTwoDigits(index + 1)}`
+  );
 }
 
 /** `weekStartIndex` is 0 for Sunday to 6 for Saturday. */
@@ -35,7 +30,7 @@ export function buildMonthWeeks(month, weekStartIndex) {
   return Array.from({ length: weekCount }, (_, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (__, columnIndex) => {
       const day = weekIndex * DAYS_PER_WEEK + columnIndex - leadingCount + 1;
-      return day >= 1 && day <= dayCount ? `${month}-${padNumber(day)}` : null;
+      return day >= 1 && day <= dayCount ? `${month}-${padToTwoDigits(day)}` : null;
     })
   );
 }
@@ -44,12 +39,12 @@ export function buildMonthWeeks(month, weekStartIndex) {
  * Returns the index of the month at the top of the list when `year` opens. Early in a month its
  * sheet is mostly empty, so a window with room for both shows the previous month above it.
  */
-export function getInitialMonthIndex({ year, today, hasRoomForTwoMonths }) {
+export function getInitialMonthIndex({ year, today, canFitTwoMonths }) {
   if (year !== getYearOfDate(today)) {
     return 0;
   }
   const date = parseDayDate(today);
-  const includesPreviousMonth = hasRoomForTwoMonths && date.getDate() <= LAST_EARLY_DAY;
+  const includesPreviousMonth = canFitTwoMonths && date.getDate() <= LAST_EARLY_DAY;
   return Math.max(0, date.getMonth() - (includesPreviousMonth ? 1 : 0));
 }
 

@@ -49,8 +49,8 @@ test.each([
   ["the current month early in a month, if only one fits", 2027, "2027-03-14", false, 2],
   ["January early in January", 2027, "2027-01-02", true, 0],
   ["January in another year", 2026, "2027-03-20", true, 0]
-])("opens at %s", (_name, year, today, hasRoomForTwoMonths, expectedIndex) => {
-  expect(getInitialMonthIndex({ year, today, hasRoomForTwoMonths })).toBe(expectedIndex);
+])("opens at %s", (_name, year, today, canFitTwoMonths, expectedIndex) => {
+  expect(getInitialMonthIndex({ year, today, canFitTwoMonths })).toBe(expectedIndex);
 });
 
 test("lists every year back to the first stamp, with its count", () => {

@@ -7,6 +7,7 @@ import {
   MAX_WALL_ROTATION_DEG,
   MIN_ELEMENT_SCALE
 } from "../constants/limits";
+import { clampNumber } from "./numbers";
 import { SIGNATURE_ASPECT_RATIO } from "./signaturePath";
 
 /** `aspectRatio` is width divided by height. */
@@ -59,11 +60,6 @@ export function estimateTextHeight(text) {
     .split("\n")
     .reduce((count, line) => count + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)), 0);
   return lineCount * PAGE_TEXT_RATIOS.lineHeight;
-}
-
-export function clampNumber(value, min, max) {
-  "worklet";
-  return Math.min(max, Math.max(min, value));
 }
 
 /** Returns the nearest `y` at which `text` at `scale` lies within the height of a page. */

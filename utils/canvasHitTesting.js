@@ -4,7 +4,7 @@
 //
 // A worklet captures its helpers when it is defined, so each helper precedes its callers.
 import { MIN_TARGET_SIZE } from "../constants/theme";
-import { clampNumber } from "./canvasGeometry";
+import { clampNumber } from "./numbers";
 
 // The distance between an element and its selection frame.
 const FRAME_PADDING = 7;

@@ -1,6 +1,7 @@
 // Chooses positions for elements. Distances are fractions of the canvas width, and `getRandom`
 // returns a number from 0 (inclusive) to 1 (exclusive).
-import { clampNumber } from "./canvasGeometry";
+
+import { clampNumber } from "./numbers";
 
 const MIN_TILT_DEG = 3;
 const MAX_TILT_DEG = 16;

@@ -1,14 +1,11 @@
 // A crop is { centerX, centerY, zoom }: the center of a square as fractions of the upright photo,
 // and its magnification, where 1 is the largest square that fits. A photo size is { width, height }.
 
+import { clampNumber } from "./numbers";
+
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 4;
 export const INITIAL_CROP = { centerX: 0.5, centerY: 0.5, zoom: MIN_ZOOM };
-
-function clampValue(value, min, max) {
-  "worklet";
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Returns the side of the crop as fractions of the photo's width and height. */
 export function calculateCropExtent({ width, height }, zoom) {
@@ -20,11 +17,11 @@ export function calculateCropExtent({ width, height }, zoom) {
 /** Returns the nearest crop that lies inside the photo. */
 export function clampCrop(crop, photoSize) {
   "worklet";
-  const zoom = clampValue(crop.zoom, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampNumber(crop.zoom, MIN_ZOOM, MAX_ZOOM);
   const { w, h } = calculateCropExtent(photoSize, zoom);
   return {
-    centerX: clampValue(crop.centerX, w / 2, 1 - w / 2),
-    centerY: clampValue(crop.centerY, h / 2, 1 - h / 2),
+    centerX: clampNumber(crop.centerX, w / 2, 1 - w / 2),
+    centerY: clampNumber(crop.centerY, h / 2, 1 - h / 2),
     zoom
   };
 }
@@ -44,7 +41,7 @@ export function panCrop(crop, photoSize, deltaX, deltaY) {
  */
 export function zoomCrop(crop, photoSize, factor, focalX, focalY) {
   "worklet";
-  const zoom = clampValue(crop.zoom * factor, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampNumber(crop.zoom * factor, MIN_ZOOM, MAX_ZOOM);
   const shift = 1 - zoom / crop.zoom;
   return panCrop({ ...crop, zoom }, photoSize, focalX * shift, focalY * shift);
 }
@@ -53,8 +50,8 @@ export function zoomCrop(crop, photoSize, factor, focalX, focalY) {
 export function calculateCropPixels(crop, { width, height }) {
   const side = Math.max(1, Math.round(Math.min(width, height) / crop.zoom));
   return {
-    originX: clampValue(Math.round(crop.centerX * width - side / 2), 0, width - side),
-    originY: clampValue(Math.round(crop.centerY * height - side / 2), 0, height - side),
+    originX: clampNumber(Math.round(crop.centerX * width - side / 2), 0, width - side),
+    originY: clampNumber(Math.round(crop.centerY * height - side / 2), 0, height - side),
     width: side,
     height: side
   };

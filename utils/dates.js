@@ -51,6 +51,11 @@ export function addDaysToDayDate(dayDate, dayCount) {
   return toDayDate(addDays(parseDayDate(dayDate), dayCount));
 }
 
+/** `date` is a dayDate or a month. */
+export function getYearOfDate(date) {
+  return Number(date.slice(0, 4));
+}
+
 export function getMonthOfDayDate(dayDate) {
   return dayDate.slice(0, 7);
 }

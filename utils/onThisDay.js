@@ -1,9 +1,7 @@
 import { isLeapYear } from "date-fns/isLeapYear";
 import { subMonths } from "date-fns/subMonths";
-import { parseDayDate, toDayDate } from "./dates";
+import { getYearOfDate, parseDayDate, toDayDate } from "./dates";
 import { formatCount } from "./text";
-
-const getYear = (dayDate) => Number(dayDate.slice(0, 4));
 
 /**
  * Returns the date of `today` in each earlier year, back to `firstDayDate`. In a common year,
@@ -14,7 +12,7 @@ export function listAnniversaryDays(today, firstDayDate) {
   const includesLeapDay = monthDay === "02-28" && !isLeapYear(parseDayDate(today));
   const monthDays = includesLeapDay ? ["02-29", monthDay] : [monthDay];
   const dayDates = [];
-  for (let year = getYear(today) - 1; year >= getYear(firstDayDate); year -= 1) {
+  for (let year = getYearOfDate(today) - 1; year >= getYearOfDate(firstDayDate); year -= 1) {
     dayDates.push(...monthDays.map((value) => `${year}-${value}`));
   }
   return dayDates.filter((dayDate) => dayDate >= firstDayDate);
@@ -31,6 +29,6 @@ export function formatTimeAgo(dayDate, today) {
   if (dayDate.slice(5, 7) !== today.slice(5, 7)) {
     return "A month ago";
   }
-  const yearCount = getYear(today) - getYear(dayDate);
+  const yearCount = getYearOfDate(today) - getYearOfDate(dayDate);
   return yearCount === 1 ? "A year ago" : `${formatCount(yearCount, "year")} ago`;
 }

@@ -65,7 +65,7 @@ async function encodeJpegs(services, image) {
 }
 
 async function encodeJpegsOnPaper(services, image) {
-  // Checking the thumbnail spares opaque PNGs, such as screenshots, the full-size pass.
+  // Checking the thumbnail skips the full-size pass for opaque PNGs, such as screenshots.
   if (!hasTransparentPixels(await encodeThumbnail(services, image, PNG_OPTIONS))) {
     return encodeJpegs(services, image);
   }

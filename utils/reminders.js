@@ -1,4 +1,5 @@
 import { addDaysToDayDate, convertLocalTimeToInstant, getCurrentDayDate } from "./dates";
+import { padToTwoDigits } from "./numbers";
 
 // iOS keeps at most 64 scheduled notifications. After this many days without a visit they stop.
 const SCHEDULED_DAY_COUNT = 30;
@@ -31,8 +32,8 @@ export function planReminders(reminder, stampedDayDates, clock) {
 }
 
 export function formatReminderTime({ hour, minute }, uses24HourClock) {
-  const minutes = String(minute).padStart(2, "0");
+  const minutes = padToTwoDigits(minute);
   return uses24HourClock
-    ? `${String(hour).padStart(2, "0")}:${minutes}`
+    ? `${padToTwoDigits(hour)}:${minutes}`
     : `${hour % 12 || 12}:${minutes} ${hour < 12 ? "AM" : "PM"}`;
 }

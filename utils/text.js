@@ -1,5 +1,6 @@
 import { countGraphemes } from "unicode-segmenter/grapheme";
 import { MAX_TEXT_BYTES } from "../constants/limits";
+import { formatNumber } from "./numbers";
 
 // With the "u" flag, \p{Cs} matches only a surrogate that has no pair.
 const UNSTORABLE_CHARACTERS = /[\0\p{Cs}]/gu;
@@ -55,5 +56,5 @@ export function normalizeSearchText(text) {
 
 /** formatCount(1200, "stamp") returns "1,200 stamps". */
 export function formatCount(count, noun) {
-  return `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
+  return `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
 }

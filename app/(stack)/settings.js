@@ -15,6 +15,7 @@ import { useSyncStatus } from "../../contexts/SyncContext";
 import { countRecentlyDeletedStamps } from "../../db/stampQueries";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useLocationPostmark } from "../../hooks/useLocationPostmark";
+import { formatNumber } from "../../utils/numbers";
 import { PHASE_LABELS } from "../../utils/syncLabels";
 
 function LinkRow({ href, ...rowProps }) {
@@ -40,7 +41,7 @@ export default function SettingsScreen() {
           <LinkRow label="Redraw my mark" href="/redraw-signature" />
           <LinkRow
             label="Recently deleted"
-            value={deletedCount > 0 ? deletedCount.toLocaleString("en-US") : null}
+            value={deletedCount > 0 ? formatNumber(deletedCount) : null}
             href="/recently-deleted"
           />
         </SettingsSection>

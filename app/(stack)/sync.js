@@ -9,9 +9,10 @@ import { GUTTERS } from "../../constants/theme";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSession } from "../../contexts/SessionContext";
 import { useSyncActions, useSyncStatus } from "../../contexts/SyncContext";
+import { formatNumber } from "../../utils/numbers";
 import { formatLastSyncTime } from "../../utils/syncLabels";
 
-const formatRemainingCount = (count) => (count === 0 ? "None" : count.toLocaleString("en-US"));
+const formatRemainingCount = (count) => (count === 0 ? "None" : formatNumber(count));
 
 export default function SyncScreen() {
   const { clock } = useServices();

@@ -16,7 +16,7 @@ import { useSyncStatus } from "../../contexts/SyncContext";
 import { getLastDayDate } from "../../db/stampQueries";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
-import { getYearOfDate } from "../../utils/calendarMonths";
+import { getYearOfDate } from "../../utils/dates";
 
 const FIRST_YEAR = getYearOfDate(MIN_DAY_DATE);
 

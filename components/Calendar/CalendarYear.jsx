@@ -36,7 +36,7 @@ export default function CalendarYear({ year, today }) {
     getInitialMonthIndex({
       year,
       today,
-      hasRoomForTwoMonths: height >= 2.1 * contentWidth * fontScale
+      canFitTwoMonths: height >= 2.1 * contentWidth * fontScale
     })
   );
 

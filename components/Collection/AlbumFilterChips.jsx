@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { listAlbums } from "../../db/albums";
 import { countStamps } from "../../db/stampQueries";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { formatNumber } from "../../utils/numbers";
 import { formatCount } from "../../utils/text";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
@@ -32,7 +33,7 @@ export default function AlbumFilterChips({ albumId, onChange }) {
         {filters?.map(({ id, name, stampCount }) => (
           <Chip
             key={id ?? "all"}
-            label={`${name} ${stampCount.toLocaleString("en-US")}`}
+            label={`${name} ${formatNumber(stampCount)}`}
             accessibilityLabel={`${name}, ${formatCount(stampCount, "stamp")}`}
             isSelected={id === albumId}
             onPress={() => onChange(id)}

@@ -5,14 +5,14 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { MIN_DAY_DATE } from "../../constants/limits";
 import { useToday } from "../../hooks/useToday";
-import { formatDayDate, parseDayDate, toDayDate } from "../../utils/dates";
+import { formatDayDate, getYearOfDate, parseDayDate, toDayDate } from "../../utils/dates";
 import Chip from "../common/Chip";
 import DateTimeSheet from "../Modal/DateTimeSheet";
 
 export default function DayChip({ dayDate, onChange }) {
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
-  const isCurrentYear = dayDate.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYearOfDate(dayDate) === getYearOfDate(today);
 
   function openPicker() {
     Keyboard.dismiss();

@@ -1,6 +1,7 @@
 import PackageIcon from "lucide-react-native/icons/package";
 import PackageOpenIcon from "lucide-react-native/icons/package-open";
 import { StyleSheet } from "react-native";
+import { formatNumber } from "../../utils/numbers";
 import { formatCount } from "../../utils/text";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
@@ -22,7 +23,7 @@ export default function TransferProgress({ transfer, onCancel }) {
       <ProgressBar label={title} completedCount={completedCount} totalCount={totalCount} />
       <AppText variant="detail" color="textMuted" style={styles.count}>
         {progress
-          ? `${completedCount.toLocaleString("en-US")} of ${formatCount(totalCount, "photo")}`
+          ? `${formatNumber(completedCount)} of ${formatCount(totalCount, "photo")}`
           : "Getting ready…"}
       </AppText>
       <ActionButton label="Cancel" variant="secondary" isBusy={isCancelling} onPress={onCancel} />

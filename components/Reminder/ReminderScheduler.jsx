@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useServices } from "../../contexts/ServicesContext";
-import { listStampedDayDates } from "../../db/stampedDays";
+import { listStampedDayDates } from "../../db/dayQueries";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useToday } from "../../hooks/useToday";
 import { planReminders } from "../../utils/reminders";

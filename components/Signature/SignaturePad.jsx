@@ -7,6 +7,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { MAX_SIGNATURE_POINTS } from "../../constants/limits";
 import { RADII, SHADOWS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+import { clampNumber } from "../../utils/numbers";
 import {
   buildSignaturePath,
   buildStrokeSegment,
@@ -24,8 +25,8 @@ const BASELINE = { x1: 100, x2: 900, y1: 770, y2: 770, strokeWidth: 3, strokeDas
 function convertEventToPoint({ x, y }, padSize) {
   "worklet";
   return {
-    x: Math.min(Math.max(x / padSize, 0), 1),
-    y: Math.min(Math.max(y / padSize, 0), 1),
+    x: clampNumber(x / padSize, 0, 1),
+    y: clampNumber(y / padSize, 0, 1),
     t: Date.now()
   };
 }

@@ -27,7 +27,7 @@ export function getPhotoPath({ user }, stampId) {
   return buildPhotoPaths(user.id, stampId).photoLocalUri;
 }
 
-export async function addStampWithJpeg(diary, fields) {
+async function addStampWithJpeg(diary, fields) {
   const stampId = await addTestStamp(diary, fields);
   const { photoStorage } = diary.services;
   await photoStorage.writeBytes(getPhotoPath(diary, stampId), buildTestJpeg(stampId));

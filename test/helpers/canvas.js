@@ -45,7 +45,7 @@ export function dragElement(element, destination, canvas) {
 }
 
 /** Holds the element's center, and moves a second finger around it from 100 points to its right. */
-export function twistElement(element, { rotationDeg, scale = 1 }, canvas) {
+export function rotateAndScaleElement(element, { rotationDeg, scale = 1 }, canvas) {
   const center = getElementPoint(element, canvas);
   const angle = (rotationDeg * Math.PI) / 180;
   const endPoint = {

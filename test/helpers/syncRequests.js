@@ -1,6 +1,6 @@
 // Observes and disturbs the requests that reach the in-memory server. A route is "METHOD /path".
 
-export function formatRoute({ method, path }) {
+function formatRoute({ method, path }) {
   return `${method} ${path.replace(/^\/media\/[^/]+/, "/media/{key}")}`;
 }
 

@@ -9,7 +9,7 @@ async function createLockedServices() {
   return services;
 }
 
-async function leaveAndReturn({ appState, biometrics }) {
+async function backgroundAndResumeApp({ appState, biometrics }) {
   biometrics.authenticate.mockResolvedValueOnce(false);
   await act(async () => appState.setState("background"));
   await act(async () => appState.setState("active"));
@@ -42,7 +42,7 @@ test("hides the diary from a screen reader while locked", async () => {
   renderApp(services);
   await screen.findByRole("tab", { name: "Today" });
 
-  await leaveAndReturn(services);
+  await backgroundAndResumeApp(services);
 
   expect(screen.queryByRole("tab", { name: "Today" })).toBeNull();
 });
@@ -60,7 +60,7 @@ test("keeps typed text across a lock", async () => {
   renderApp(services, "/search");
   await fireEventAsync.changeText(await screen.findByPlaceholderText(/./), "Rainy walk");
 
-  await leaveAndReturn(services);
+  await backgroundAndResumeApp(services);
   await pressControl("Unlock");
 
   expect(await screen.findByDisplayValue("Rainy walk")).toBeOnTheScreen();

@@ -10,7 +10,7 @@ import {
   layOutCanvas,
   runAccessibilityAction,
   touchCanvas,
-  twistElement
+  rotateAndScaleElement
 } from "../helpers/canvas";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { pressControl, renderApp } from "../helpers/renderApp";
@@ -104,7 +104,7 @@ describe("a page with a caption", () => {
   test("stops scaling at three times the size", async () => {
     await openCaptionPage();
 
-    await twistElement(caption, { rotationDeg: 0, scale: 5 }, PAGE_CANVAS);
+    await rotateAndScaleElement(caption, { rotationDeg: 0, scale: 5 }, PAGE_CANVAS);
 
     expect(await screen.findByHintText(/size 300%$/)).toBeOnTheScreen();
   });

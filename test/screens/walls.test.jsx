@@ -9,7 +9,7 @@ import {
   layOutCanvas,
   runAccessibilityAction,
   touchCanvas,
-  twistElement
+  rotateAndScaleElement
 } from "../helpers/canvas";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { pressControl, relaunchApp, renderApp } from "../helpers/renderApp";
@@ -88,7 +88,7 @@ test("keeps an added stamp's position and rotation after a relaunch", async () =
 
   await dragElement(item, START_POSE, WALL_CANVAS);
   await screen.findByHintText(/^30% across, 30% down/);
-  await twistElement(START_POSE, { rotationDeg: 20 }, WALL_CANVAS);
+  await rotateAndScaleElement(START_POSE, { rotationDeg: 20 }, WALL_CANVAS);
   const expectedHint = `30% across, 30% down, turned ${Math.round(item.rotationDeg + 20)} degrees`;
   await screen.findByHintText(expectedHint);
   relaunchApp(diary.services, `/walls/${wallId}`);
