@@ -1,10 +1,15 @@
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { StatusBar } from "expo-status-bar";
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTERS, MAX_CONTENT_WIDTH, RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
+
+// When `onModalHide` runs, iOS has not dismissed the native modal yet. Whatever opened then would be
+// presented on it and dismissed in its place. Only iOS sends `onDismiss`.
+const HIDDEN_EVENT_PROP = Platform.OS === "ios" ? "onDismiss" : "onModalHide";
 
 /**
  * A centered dialog, or a bottom sheet if `isSheet`. The scrim and Android's Back call `onDismiss`.
@@ -39,9 +44,10 @@ export default function ModalFrame({
       navigationBarTranslucent
       onBackButtonPress={onDismiss}
       onModalShow={onShown}
-      onModalHide={onHidden}
+      {...{ [HIDDEN_EVENT_PROP]: onHidden }}
       style={styles.modal}
     >
+      <StatusBar style="light" />
       <GestureHandlerRootView>
         <KeyboardAvoidingView
           behavior="padding"

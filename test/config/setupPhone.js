@@ -16,6 +16,19 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => false
 }));
 
+// The preset's mock never sends `onDismiss`, which iOS does once the native modal is gone.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { default: Modal } = jest.requireActual("@react-native/jest-preset/jest/mocks/Modal");
+  class DismissingModal extends Modal {
+    componentDidUpdate(previousProps) {
+      if (process.env.EXPO_OS === "ios" && previousProps.visible && !this.props.visible) {
+        setTimeout(() => this.props.onDismiss?.());
+      }
+    }
+  }
+  return { __esModule: true, default: DismissingModal };
+});
+
 // Jest has no layout engine, so FlashList is told the sizes that it would measure.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
