@@ -36,8 +36,10 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
   // Transactions share one connection, so they must not overlap.
   const enqueueTask = createTaskQueue();
   const deferredChanges = [];
+  const activeReads = new Set();
   let pauseCount = 0;
   let closing = null;
+  let isClosed = false;
 
   function notifyListeners(change) {
     if (pauseCount > 0) {
@@ -47,8 +49,24 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
     }
   }
 
-  const listRows = (sql, parameters = []) => connection.getAllAsync(sql, parameters);
-  const getRow = (sql, parameters = []) => connection.getFirstAsync(sql, parameters);
+  function runRead(methodName, sql, parameters = []) {
+    if (isClosed) {
+      return Promise.reject(new Error(`database of user ${userId} is closed`));
+    }
+    const read = connection[methodName](sql, parameters);
+    activeReads.add(read);
+    return read.finally(() => activeReads.delete(read));
+  }
+
+  const listRows = (sql, parameters) => runRead("getAllAsync", sql, parameters);
+  const getRow = (sql, parameters) => runRead("getFirstAsync", sql, parameters);
+
+  // expo-sqlite closes on one thread while it reads on others, and frees their statements.
+  async function closeConnection() {
+    isClosed = true;
+    await Promise.allSettled(activeReads);
+    await connection.closeAsync();
+  }
 
   async function runTransaction(operation, origin) {
     const tableNames = new Set();
@@ -99,7 +117,7 @@ export async function openDatabase({ sqlite, clock, createId }, userId) {
       };
     },
 
-    /** Closes the connection after the queued writes. Calling it again is harmless. */
-    close: () => (closing ??= enqueueTask(() => connection.closeAsync()))
+    /** Closes the connection after the queued writes and active reads. Calling it again is harmless. */
+    close: () => (closing ??= enqueueTask(closeConnection))
   };
 }

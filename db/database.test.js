@@ -1,6 +1,6 @@
 import { createTestServices } from "../test/services/testServices";
 import { createAlbum, listAlbums } from "./albums";
-import { openDatabase } from "./database";
+import { buildDatabaseName, openDatabase } from "./database";
 
 const INSERT_ALBUM = "INSERT INTO albums (id, updated_at, sync_state) VALUES (?, 0, 'pending')";
 
@@ -95,4 +95,24 @@ test("finishes queued writes before it closes", async () => {
   await database.close();
 
   expect(await listAlbums(await openDatabase(services, "first-user"))).toHaveLength(1);
+});
+
+test("finishes active reads before it closes", async () => {
+  const connection = await services.sqlite.openDatabaseAsync(buildDatabaseName("first-user"));
+  const events = [];
+  jest.spyOn(connection, "getAllAsync").mockImplementation(async () => {
+    await new Promise(setImmediate);
+    events.push("read");
+  });
+  jest.spyOn(connection, "closeAsync").mockImplementation(async () => events.push("close"));
+
+  await Promise.all([listAlbums(database), database.close()]);
+
+  expect(events).toEqual(["read", "close"]);
+});
+
+test("rejects a read after it has closed", async () => {
+  await database.close();
+
+  await expect(listAlbums(database)).rejects.toThrow("database of user first-user is closed");
 });
