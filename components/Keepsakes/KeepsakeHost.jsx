@@ -1,11 +1,11 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useAppLock } from "../../contexts/AppLockContext";
 import { KeepsakeContext } from "../../contexts/KeepsakeContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useToast } from "../../contexts/ToastContext";
 import { PhotoNotDownloadedError } from "../../print/localPhotos";
+import CoveredContent from "../common/CoveredContent";
 import OffscreenPicture from "./OffscreenPicture";
 import PreparationOverlay from "./PreparationOverlay";
 
@@ -80,9 +80,7 @@ export default function KeepsakeHost({ children }) {
   return (
     <KeepsakeContext value={shareKeepsake}>
       {task?.picture && <OffscreenPicture {...task.picture} />}
-      <View aria-hidden={task !== null} style={styles.content}>
-        {children}
-      </View>
+      <CoveredContent isCovered={task !== null}>{children}</CoveredContent>
       {task && (
         <PreparationOverlay
           label={`Making your ${task.noun}…`}
@@ -92,7 +90,3 @@ export default function KeepsakeHost({ children }) {
     </KeepsakeContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 }
-});

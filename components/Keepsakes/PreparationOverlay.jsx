@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { RADII } from "../../constants/theme";
@@ -17,6 +18,7 @@ export default function PreparationOverlay({ label, onCancel }) {
       onAccessibilityEscape={onCancel}
       style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
     >
+      <StatusBar style="light" />
       <View style={[styles.card, { backgroundColor: colors.background }]}>
         <StampOutline size={68} style={styles.illustration}>
           <ActivityIndicator aria-hidden color={colors.primary} />

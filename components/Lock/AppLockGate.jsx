@@ -1,8 +1,9 @@
 import { useEffect } from "react";
-import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, Modal, Platform, StyleSheet } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { useAppLockState } from "../../contexts/AppLockContext";
 import { useServices } from "../../contexts/ServicesContext";
+import CoveredContent from "../common/CoveredContent";
 import LockScreen from "./LockScreen";
 
 /** Covers `children` while the diary is locked. They stay mounted, so a draft survives the lock. */
@@ -44,15 +45,14 @@ export default function AppLockGate({ children }) {
 
   return (
     <>
-      <View aria-hidden={isLocked} style={[styles.content, isLocked && styles.hidden]}>
+      <CoveredContent isCovered={isLocked} style={isLocked && styles.hidden}>
         {children}
-      </View>
+      </CoveredContent>
       {(isLocked || isObscured) && cover}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
   hidden: { opacity: 0 }
 });

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import LockKeyholeIcon from "lucide-react-native/icons/lock-keyhole";
 import ActionButton from "../common/ActionButton";
 import EmptyState from "../common/EmptyState";
@@ -7,6 +8,8 @@ import Screen from "../common/Screen";
 export default function LockScreen({ onUnlock }) {
   return (
     <Screen>
+      {/* Overrides the light style of an overlay that is open underneath. */}
+      <StatusBar style="auto" />
       <EmptyState
         icon={LockKeyholeIcon}
         title={onUnlock ? "Your diary is locked" : "Stamplet"}

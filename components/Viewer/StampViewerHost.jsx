@@ -1,7 +1,8 @@
 import { usePathname } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard } from "react-native";
 import { StampViewerContext } from "../../contexts/StampViewerContext";
+import CoveredContent from "../common/CoveredContent";
 import StampViewer from "./StampViewer";
 
 /**
@@ -36,16 +37,10 @@ export default function StampViewerHost({ children }) {
 
   return (
     <StampViewerContext value={viewer}>
-      <View aria-hidden={stampIds !== null} collapsable={false} style={styles.content}>
-        {children}
-      </View>
+      <CoveredContent isCovered={stampIds !== null}>{children}</CoveredContent>
       {stampIds && (
         <StampViewer stampIds={stampIds} sourceFrame={sourceFrame} onClosed={closeViewer} />
       )}
     </StampViewerContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 }
-});

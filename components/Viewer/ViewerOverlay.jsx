@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import XIcon from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -47,9 +48,12 @@ export default function ViewerOverlay({ stamps, initialStampId, sourceFrame, onC
     <View
       role="dialog"
       aria-label="Stamp"
+      // A flattened view has no native view to receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={motion.closeCard}
       style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
+      <StatusBar style="light" />
       <Animated.View
         style={[styles.scrim, { backgroundColor: colors.viewerScrim }, motion.fadeStyle]}
       >
