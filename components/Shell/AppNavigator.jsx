@@ -1,36 +1,41 @@
-import { Stack } from "expo-router";
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { useSession } from "../../contexts/SessionContext";
 import { useTheme } from "../../hooks/useTheme";
 
 /** A route whose guard is false redirects to the first one whose guard is true. */
 export default function AppNavigator() {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { user, earlierUserId } = useSession();
   const isDiaryOpen = user !== null && earlierUserId === undefined;
+  // Every navigator shows this background around a sliding screen and behind the keyboard.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
 
   useEffect(() => SplashScreen.hide(), []);
 
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    >
-      <Stack.Protected guard={user === null}>
-        <Stack.Screen name="welcome" />
-      </Stack.Protected>
-      <Stack.Protected guard={earlierUserId !== undefined}>
-        <Stack.Screen name="earlier-diary" />
-      </Stack.Protected>
-      <Stack.Protected guard={isDiaryOpen && !user.onboardingDone}>
-        <Stack.Screen name="(onboarding)" />
-      </Stack.Protected>
-      <Stack.Protected guard={isDiaryOpen && user.onboardingDone}>
-        <Stack.Screen name="(tabs)" />
-      </Stack.Protected>
-      <Stack.Protected guard={isDiaryOpen}>
-        <Stack.Screen name="(stack)" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={user === null}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+        <Stack.Protected guard={earlierUserId !== undefined}>
+          <Stack.Screen name="earlier-diary" />
+        </Stack.Protected>
+        <Stack.Protected guard={isDiaryOpen && !user.onboardingDone}>
+          <Stack.Screen name="(onboarding)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isDiaryOpen && user.onboardingDone}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isDiaryOpen}>
+          <Stack.Screen name="(stack)" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }
