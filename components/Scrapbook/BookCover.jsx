@@ -56,7 +56,7 @@ export default function BookCover({ id, title, stamp, width }) {
             numberOfLines={4}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={2}
-            style={[styles.title, { fontSize, lineHeight: fontSize * 1.25 }]}
+            style={[styles.title, { fontSize }]}
           >
             {title}
           </Text>

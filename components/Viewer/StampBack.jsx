@@ -29,10 +29,7 @@ export default function StampBack({ stamp, size }) {
   });
   const lineHeight = fontSize * CAPTION_LINE_HEIGHT;
   const detailFontSize = Math.max(12, size * DETAIL_FONT_RATIO);
-  const detailStyle = [
-    styles.detail,
-    { fontSize: detailFontSize, lineHeight: detailFontSize * 1.45 }
-  ];
+  const detailStyle = [styles.detail, { fontSize: detailFontSize }];
 
   return (
     <StampPaper size={size} color={PAPER_COLORS.stampBack}>
@@ -50,7 +47,7 @@ export default function StampBack({ stamp, size }) {
               {...FITTED_TEXT_PROPS}
               variant="heading"
               numberOfLines={Math.floor(captionHeight / lineHeight)}
-              style={[styles.caption, { fontSize, lineHeight }]}
+              style={[styles.caption, { fontSize }]}
             >
               {caption}
             </AppText>
@@ -88,6 +85,6 @@ const styles = StyleSheet.create({
   caption: { flexShrink: 1, color: PAPER_COLORS.ink },
   blankLine: { borderBottomWidth: 1, borderBottomColor: PAPER_COLORS.rule },
   footer: { flexDirection: "row", alignItems: "flex-end", gap: 6 },
-  details: { flex: 1 },
+  details: { flex: 1, gap: 3 },
   detail: { color: PAPER_COLORS.inkMuted }
 });
