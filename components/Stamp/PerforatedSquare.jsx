@@ -7,18 +7,20 @@ import { PERFORATION_PATH, SHADOW_LAYERS, STAMP_UNITS } from "../../utils/stampG
 // A faint edge keeps the holes of a small stamp visible on a cream background.
 const EDGE_WIDTH = 1;
 const EDGE_OPACITY = 0.09;
-const CANVAS_UNITS = STAMP_UNITS + 3;
+const SHADOW_MARGIN_UNITS = 3;
 
 /** The shape and shadow of StampPaper. Memoized, so that a recycled cell does not render it again. */
 function PerforatedSquare({ size, color }) {
-  const canvasSize = (size * CANVAS_UNITS) / STAMP_UNITS;
+  // On a phone, Svg truncates a fractional size, which would shrink the paper under the photo.
+  const canvasSize = Math.ceil(size + (size * SHADOW_MARGIN_UNITS) / STAMP_UNITS);
+  const canvasUnits = (canvasSize * STAMP_UNITS) / size;
   return (
     <Svg
       aria-hidden
       pointerEvents="none"
       width={canvasSize}
       height={canvasSize}
-      viewBox={`0 0 ${CANVAS_UNITS} ${CANVAS_UNITS}`}
+      viewBox={`0 0 ${canvasUnits} ${canvasUnits}`}
       style={styles.square}
     >
       {SHADOW_LAYERS.map((layer) => (
