@@ -51,6 +51,7 @@ export function useScrapbookPages(scrapbookId, pageIds) {
   return {
     pageIds,
     pageId,
+    pageIndex,
     canUndo: history.canUndo,
     runEdit,
     openPage,

@@ -1,3 +1,5 @@
+import ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
+import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
 import BookOpenIcon from "lucide-react-native/icons/book-open";
 import EllipsisIcon from "lucide-react-native/icons/ellipsis";
 import FileXIcon from "lucide-react-native/icons/file-x";
@@ -27,6 +29,16 @@ export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
   const hasPages = pageIds.length > 0;
   useDisabledBackSwipe();
 
+  const moveActions = [
+    { label: "Move page earlier", icon: ArrowLeftIcon, index: pages.pageIndex - 1 },
+    { label: "Move page later", icon: ArrowRightIcon, index: pages.pageIndex + 1 }
+  ]
+    .filter(({ index }) => index >= 0 && index < pageIds.length)
+    .map(({ index, ...action }) => ({
+      ...action,
+      onPress: () => pages.reorderPage(pages.pageId, index)
+    }));
+
   function showMenu() {
     const [renameAction, deleteAction] = buildMenuActions(id, title, {
       runEdit: pages.runEdit,
@@ -35,6 +47,7 @@ export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
     const actions = hasPages
       ? [
           { label: "Share page", icon: ShareIcon, onPress: () => sharePage(id, pages.pageId) },
+          ...moveActions,
           { label: "Print scrapbook", icon: PrinterIcon, onPress: () => printScrapbook(id) },
           renameAction,
           {

@@ -71,7 +71,6 @@ export default function PageStrip({
         renderItem={renderThumbnail}
         getItemLayout={getItemLayout}
         windowSize={3}
-        activationDistance={8}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={scrollToCurrentPage}
         onDragBegin={playDragStartHaptic}

@@ -138,6 +138,16 @@ describe("a page with a caption", () => {
     expect(await screen.findByRole("button", { name: "Page 2 of 2, open" })).toBeOnTheScreen();
   });
 
+  test("moves the open page from the menu", async () => {
+    await addPage(diary.database, scrapbookId, diary.database.createId());
+    await openCaptionPage();
+
+    await pressControl("Scrapbook options");
+    await chooseMenuAction("Move page later");
+
+    expect(await screen.findByRole("button", { name: "Page 2 of 2, open" })).toBeOnTheScreen();
+  });
+
   test("undo restores and opens a deleted page", async () => {
     await addPage(diary.database, scrapbookId, diary.database.createId());
     await openCaptionPage();
