@@ -51,7 +51,9 @@ const styles = StyleSheet.create({
     width: MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     alignItems: "center",
-    justifyContent: "center"
+    justifyContent: "center",
+    // On Android this creates a background, without which the canvas gesture takes the touch.
+    borderRadius: MIN_TARGET_SIZE / 2
   },
   disc: {
     width: 30,
