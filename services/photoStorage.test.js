@@ -1,0 +1,78 @@
+import { File, Paths } from "expo-file-system";
+import { photoStorage } from "./photoStorage";
+
+const PATH = "diaries/first-user/photos/stamp.jpg";
+
+const writePhoto = (path, bytes) => photoStorage.writeBytes(path, new Uint8Array(bytes));
+const readPhoto = async (path) => [...(await photoStorage.readBytes(path))];
+
+function createTemporaryFile(bytes) {
+  const file = new File(Paths.cache, "download.jpg");
+  file.write(new Uint8Array(bytes));
+  return file.uri;
+}
+
+afterEach(() => photoStorage.deleteDirectory("diaries"));
+
+test("resolves a path inside the document directory", () => {
+  expect(photoStorage.resolveUri(PATH)).toBe(new File(Paths.document, PATH).uri);
+});
+
+test("creates the missing directories of a new file", async () => {
+  await writePhoto(PATH, [1, 2, 3]);
+
+  expect(await readPhoto(PATH)).toEqual([1, 2, 3]);
+});
+
+test("returns the size of a file in bytes", async () => {
+  await writePhoto(PATH, [1, 2, 3]);
+
+  expect(await photoStorage.getFileSize(PATH)).toBe(3);
+});
+
+test("replaces a stored file with an imported one", async () => {
+  await writePhoto(PATH, [1, 2, 3]);
+
+  await photoStorage.importFile(createTemporaryFile([4]), PATH);
+
+  expect(await readPhoto(PATH)).toEqual([4]);
+});
+
+test("leaves no temporary file after an import", async () => {
+  const uri = createTemporaryFile([4]);
+
+  await photoStorage.importFile(uri, PATH);
+
+  expect(new File(uri).exists).toBe(false);
+});
+
+test("deletes a file", async () => {
+  await writePhoto(PATH, [1]);
+
+  await photoStorage.deleteFile(PATH);
+
+  expect(await photoStorage.hasFile(PATH)).toBe(false);
+});
+
+test("ignores the deletion of a missing file", async () => {
+  await expect(photoStorage.deleteFile(PATH)).resolves.toBeUndefined();
+});
+
+test("deletes the files of one diary only", async () => {
+  const otherPath = "diaries/second-user/photos/stamp.jpg";
+  await writePhoto(PATH, [1]);
+  await writePhoto(otherPath, [2]);
+
+  await photoStorage.deleteDirectory("diaries/first-user");
+
+  expect(await photoStorage.hasFile(PATH)).toBe(false);
+  expect(await photoStorage.hasFile(otherPath)).toBe(true);
+});
+
+test("deletes a temporary file by its URI", async () => {
+  const uri = createTemporaryFile([4]);
+
+  await photoStorage.deleteTemporaryFile(uri);
+
+  expect(new File(uri).exists).toBe(false);
+});
