@@ -1,13 +1,14 @@
-import { Stack } from "expo-router";
 import AppText from "../../components/common/AppText";
 import Screen from "../../components/common/Screen";
 import BarHeader from "../../components/Header/BarHeader";
 import SignatureForm from "../../components/Signature/SignatureForm";
 import { useToast } from "../../contexts/ToastContext";
+import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
 import { navigateBack } from "../../utils/navigation";
 
 export default function RedrawSignatureScreen() {
   const showToast = useToast();
+  useDisabledBackSwipe();
 
   function finishRedrawing() {
     showToast("Your new mark is saved.");
@@ -16,8 +17,6 @@ export default function RedrawSignatureScreen() {
 
   return (
     <Screen header={<BarHeader title="Redraw my mark" />}>
-      {/* On iOS, a stroke from left to right would otherwise navigate back. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <SignatureForm onSaved={finishRedrawing}>
         <AppText color="textMuted">
           Your new mark replaces the old one on every scrapbook page. Nothing changes until you

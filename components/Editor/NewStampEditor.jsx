@@ -5,6 +5,7 @@ import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 import { PAPER_COLORS } from "../../constants/theme";
 import { useToast } from "../../contexts/ToastContext";
+import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
 import { useEditorStampSize } from "../../hooks/useEditorStampSize";
 import { usePhotoDraft } from "../../hooks/usePhotoDraft";
 import { useAdditionalStampConfirmation } from "../../hooks/useStampCreation";
@@ -39,6 +40,7 @@ export default function NewStampEditor({ photo, dayDate }) {
   const { preview, hasFailed, crop, setCrop, saveStamp } = usePhotoDraft(photo);
   const [openingDayDate] = useState(today);
   const [changes, setChanges] = useState({});
+  useDisabledBackSwipe();
 
   // The current location says nothing about a past day.
   const postmarkCity = (changes.dayDate ?? dayDate) === openingDayDate ? suggestedCity : null;
@@ -100,7 +102,11 @@ export default function NewStampEditor({ photo, dayDate }) {
             />
           ) : (
             <PhotoPlaceholder>
-              <ActivityIndicator aria-label="Opening photo" color={PAPER_COLORS.postmark} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel="Opening photo"
+                color={PAPER_COLORS.postmark}
+              />
             </PhotoPlaceholder>
           )}
         </StampFrame>

@@ -22,7 +22,7 @@ export default function ZoomSlider({ zoom, disabled, onChange }) {
         onPress={() => onChange(zoom - BUTTON_ZOOM_STEP)}
       />
       <Slider
-        aria-label="Zoom"
+        accessibilityLabel="Zoom"
         aria-valuenow={zoom}
         value={zoom}
         minimumValue={MIN_ZOOM}

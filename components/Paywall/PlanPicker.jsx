@@ -33,7 +33,7 @@ export default function PlanPicker({ catalog, selectedProduct, onSelect }) {
           <ActionButton variant="secondary" label="Try again" onPress={reloadProducts} />
         </>
       ) : (
-        <ActivityIndicator aria-label="Loading plans" color={colors.primary} />
+        <ActivityIndicator accessible accessibilityLabel="Loading plans" color={colors.primary} />
       )}
     </View>
   );

@@ -22,7 +22,12 @@ export default function SearchResults({ result, onEndReached }) {
       keyExtractor={(stamp) => stamp.id}
       renderItem={({ item: stamp }) => <SearchResultCard stamp={stamp} />}
       ListHeaderComponent={
-        <AppText variant="eyebrow" color="textMuted" aria-live="polite" style={styles.count}>
+        <AppText
+          variant="eyebrow"
+          color="textMuted"
+          accessibilityLiveRegion="polite"
+          style={styles.count}
+        >
           {result.hasMore ? "Newest first" : formatCount(result.stamps.length, "stamp")}
         </AppText>
       }

@@ -39,7 +39,7 @@ export default function FirstSyncState() {
       title="Fetching your diary"
       message="Your stamps will appear here as they arrive."
     >
-      <ActivityIndicator aria-label="Syncing" color={colors.primary} />
+      <ActivityIndicator accessible accessibilityLabel="Syncing" color={colors.primary} />
     </EmptyState>
   );
 }

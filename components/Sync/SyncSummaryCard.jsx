@@ -23,7 +23,7 @@ export default function SyncSummaryCard({ status }) {
   const remainingCount = pendingCount + thumbnailCount + (isMetered ? 0 : downloadCount);
   return (
     <IllustratedCard icon={PHASE_ICONS[phase]} title={PHASE_LABELS[phase]}>
-      <AppText aria-live="polite" color="textMuted" style={styles.message}>
+      <AppText accessibilityLiveRegion="polite" color="textMuted" style={styles.message}>
         {describeSyncStatus(status)}
       </AppText>
       {phase === "syncing" && remainingCount > 0 && (

@@ -15,7 +15,10 @@ export default function ViewerPager({ index, stampCount, onMove }) {
         disabled={index === 0}
         onPress={() => onMove(-1)}
       />
-      <AppText variant="chip" aria-live="polite">{`${index + 1} of ${stampCount}`}</AppText>
+      <AppText
+        variant="chip"
+        accessibilityLiveRegion="polite"
+      >{`${index + 1} of ${stampCount}`}</AppText>
       <IconAction
         icon={ChevronRightIcon}
         label="Next stamp"

@@ -9,7 +9,12 @@ export default function LoadingState() {
   const { colors } = useTheme();
   return (
     <Animated.View entering={FadeIn.delay(APPEARANCE_DELAY_MS)} style={styles.container}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading"
+        size="large"
+        color={colors.accent}
+      />
     </Animated.View>
   );
 }
