@@ -1,5 +1,6 @@
 import { useActionSheet } from "@expo/react-native-action-sheet";
 import XIcon from "lucide-react-native/icons/x";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, TEXT_VARIANTS } from "../constants/theme";
 import { useTheme } from "./useTheme";
@@ -9,6 +10,7 @@ export function useActionMenu() {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   function renderIcon({ icon: Icon, isDestructive }) {
     return <Icon size={22} color={isDestructive ? colors.danger : colors.textMuted} />;
@@ -31,6 +33,7 @@ export function useActionMenu() {
         titleTextStyle: { ...TEXT_VARIANTS.heading, color: colors.text },
         textStyle: TEXT_VARIANTS.body,
         containerStyle: {
+          maxHeight: height - insets.top,
           backgroundColor: colors.background,
           borderTopLeftRadius: RADII.card,
           borderTopRightRadius: RADII.card,
