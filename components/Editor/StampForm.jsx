@@ -14,6 +14,9 @@ import AlbumChooser from "./AlbumChooser";
 import CityChip from "./CityChip";
 import DayChip from "./DayChip";
 
+// The field wraps so that a whole caption is visible, but a caption is one paragraph.
+const LINE_BREAKS = /[\r\n]+/g;
+
 const SAVE_ERROR_MESSAGE =
   "We couldn’t save your stamp. Nothing is lost: free up some space and try again.";
 
@@ -73,8 +76,10 @@ export default function StampForm({
               placeholder="Add a caption"
               value={fields.caption}
               maxLength={MAX_CAPTION_LENGTH}
+              multiline
               returnKeyType="done"
-              onChangeText={(caption) => onChange({ caption })}
+              submitBehavior="blurAndSubmit"
+              onChangeText={(text) => onChange({ caption: text.replace(LINE_BREAKS, " ") })}
               style={styles.caption}
             />
             <AlbumChooser albumId={fields.albumId} onChange={(albumId) => onChange({ albumId })} />

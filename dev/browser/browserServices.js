@@ -2,6 +2,7 @@ import { appSwitcher, biometrics } from "./appLock";
 import { archivePicker } from "./archivePicker";
 import BrowserDateTimePicker from "./BrowserDateTimePicker";
 import { preserveCoveredScreenLayout } from "./coveredScreens";
+import { growMultilineFields } from "./multilineFields";
 import { network } from "./network";
 import { notifications } from "./notifications";
 import { openSystemSettings } from "./openSystemSettings";
@@ -14,6 +15,7 @@ import { tokenStorage } from "./tokenStorage";
 /** Returns stand-ins for the device services that have no web implementation. */
 export async function createBrowserServices() {
   preserveCoveredScreenLayout();
+  growMultilineFields();
   await startFileWorker();
   loadOffscreenImages();
   return {

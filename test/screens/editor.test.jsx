@@ -22,6 +22,16 @@ async function launchEditor(diary) {
 const findButton = (name) => screen.findByRole("button", { name });
 
 describe("saving", () => {
+  test("joins the lines of a pasted caption", async () => {
+    const diary = await createTestDiary();
+    await launchEditor(diary);
+
+    await typeCaption("Rainy\r\nwalk");
+    await saveStamp();
+
+    expect(await listStoredStamps(diary)).toMatchObject([{ caption: "Rainy walk" }]);
+  });
+
   test("shows the stamp on Today and as No. 1 in the Collection", async () => {
     await launchEditor(await createTestDiary());
 
