@@ -3,7 +3,7 @@ import Svg, { Path } from "react-native-svg";
 import { PAPER_COLORS } from "../../constants/theme";
 import { WALL_CANVAS } from "../../utils/canvasGeometry";
 
-export const CORNER_RADIUS_RATIO = 0.08;
+const CORNER_RADIUS_RATIO = 0.08;
 const COLUMN_COUNT = 15;
 const ROW_COUNT = Math.round(COLUMN_COUNT / WALL_CANVAS.aspectRatio);
 // Each dot is the round cap of a very short line.

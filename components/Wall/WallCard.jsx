@@ -1,10 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { GUTTERS, MIN_TARGET_SIZE, SHADOWS } from "../../constants/theme";
+import { GUTTERS, MIN_TARGET_SIZE, RADII, SHADOWS } from "../../constants/theme";
 import { listWallItems } from "../../db/walls";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTheme } from "../../hooks/useTheme";
 import { formatCount } from "../../utils/text";
-import { CORNER_RADIUS_RATIO } from "../Canvas/WallSurface";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import GalleryMenuButton from "../Gallery/GalleryMenuButton";
@@ -17,9 +16,8 @@ export default function WallCard({ record: { id, name }, width, detail, onPress,
   const { colors } = useTheme();
   const items = useLiveQuery(listWallItems, id);
   const detailText = detail ?? (items ? formatCount(items.length, "stamp") : " ");
-  const cardStyle = { backgroundColor: colors.surface, borderRadius: width * CORNER_RADIUS_RATIO };
   return (
-    <View style={[styles.card, cardStyle]}>
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <Touchable aria-label={`${name}, ${detailText}`} onPress={onPress} style={styles.button}>
         <WallPreview items={items} width={width} />
         <View style={[styles.footer, onMenuPress && styles.footerBesideMenu]}>
@@ -37,8 +35,8 @@ export default function WallCard({ record: { id, name }, width, detail, onPress,
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, boxShadow: SHADOWS.card },
-  button: { flexGrow: 1 },
+  card: { flexGrow: 1, borderRadius: RADII.card, boxShadow: SHADOWS.card },
+  button: { flexGrow: 1, overflow: "hidden", borderRadius: RADII.card },
   footer: {
     flexGrow: 1,
     flexDirection: "row",

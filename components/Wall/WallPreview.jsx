@@ -48,8 +48,7 @@ const styles = StyleSheet.create({
   surface: {
     alignItems: "center",
     justifyContent: "center",
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0
+    borderRadius: 0
   },
   content: { position: "absolute" }
 });

@@ -93,9 +93,9 @@ export const SCRAPBOOK_LAYOUTS = [
     pages: [
       [
         { kind: "text", text: "A week in the mountains", x: 0.5, y: 0.12, scale: 1.2 },
-        { kind: "stamp", x: 0.34, y: 0.4, rotationDeg: -6, scale: 1.1 },
-        { kind: "stamp", x: 0.68, y: 0.64, rotationDeg: 7 },
-        { kind: "signature", x: 0.3, y: 0.87, rotationDeg: -4 }
+        { kind: "stamp", x: 0.64, y: 0.4, rotationDeg: 6, scale: 1.1 },
+        { kind: "stamp", x: 0.31, y: 0.65, rotationDeg: -7 },
+        { kind: "signature", x: 0.72, y: 0.87, rotationDeg: -4 }
       ],
       [
         { kind: "stamp", x: 0.5, y: 0.38, rotationDeg: 3, scale: 1.5 },
