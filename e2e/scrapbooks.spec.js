@@ -78,8 +78,8 @@ test("turns the page with a swipe across bare paper", async ({ page }) => {
   await expect(getCanvasElement(page)).toHaveCount(4);
 
   await dragFinger(page, [
-    await getCanvasPoint(page, { x: 0.9, y: 0.93 }),
-    await getCanvasPoint(page, { x: 0.4, y: 0.93 })
+    await getCanvasPoint(page, { x: 0.95, y: 0.68 }),
+    await getCanvasPoint(page, { x: 0.45, y: 0.68 })
   ]);
 
   await expect(getButton(page, "Page 2 of 3, open")).toBeVisible();

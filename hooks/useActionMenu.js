@@ -5,12 +5,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, TEXT_VARIANTS } from "../constants/theme";
 import { useTheme } from "./useTheme";
 
+// Rows of the Android menu have a fixed height, so each label must fit on one line.
+const MAX_FONT_SCALE = 1.5;
+
 /** Returns `showActionMenu({ title, actions: [{ label, icon, onPress, isDestructive }] })`. */
 export function useActionMenu() {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const { fontFamily, fontSize } = TEXT_VARIANTS.body;
 
   function renderIcon({ icon: Icon, isDestructive }) {
     return <Icon size={22} color={isDestructive ? colors.danger : colors.textMuted} />;
@@ -31,7 +35,7 @@ export function useActionMenu() {
         icons: [...actions, { icon: XIcon }].map(renderIcon),
         destructiveColor: colors.danger,
         titleTextStyle: { ...TEXT_VARIANTS.heading, color: colors.text },
-        textStyle: TEXT_VARIANTS.body,
+        textStyle: { fontFamily, fontSize: fontSize * Math.min(1, MAX_FONT_SCALE / fontScale) },
         containerStyle: {
           maxHeight: height - insets.top,
           backgroundColor: colors.background,

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from "rea
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Modal from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTERS, MAX_CONTENT_WIDTH, RADII } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
@@ -27,6 +27,8 @@ export default function ModalFrame({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The library sizes its backdrop once, which misses a rotation or a split screen on Android.
+  const frame = useSafeAreaFrame();
   const isSliding = !useReducedMotion() && isSheet;
   const panelStyle = isSheet ? [styles.sheet, { paddingBottom: insets.bottom }] : styles.dialog;
   return (
@@ -37,6 +39,8 @@ export default function ModalFrame({
       animationOut={isSliding ? "slideOutDown" : "fadeOut"}
       animationInTiming={220}
       animationOutTiming={160}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       backdropColor={colors.scrim}
       backdropOpacity={1}
       backdropTransitionOutTiming={1}

@@ -55,7 +55,7 @@ export default function BookCover({ id, title, stamp, width }) {
           <Text
             numberOfLines={4}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={1.3}
             style={[styles.title, { fontSize }]}
           >
             {title}

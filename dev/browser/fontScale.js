@@ -5,10 +5,11 @@ const MIN_FITTED_FONT_SIZE = 4;
 const FIT_STEP_RATIO = 0.96;
 
 function isOverflowing(element) {
-  const lineHeight = parseFloat(getComputedStyle(element).lineHeight);
+  // Tall glyphs can exceed their line without any text being cut.
+  const tolerance = parseFloat(element.style.fontSize) / 2;
   return (
     element.scrollWidth > element.clientWidth ||
-    element.scrollHeight > element.clientHeight + lineHeight / 2
+    element.scrollHeight > element.clientHeight + tolerance
   );
 }
 
