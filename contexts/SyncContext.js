@@ -58,3 +58,7 @@ export function useSyncStatus(selectField = selectWholeStatus) {
 export function useSyncActions() {
   return useContext(SyncContext);
 }
+
+export function useIsFirstSyncRunning() {
+  return useSyncStatus(({ isFirstSync, phase }) => isFirstSync && phase === "syncing");
+}

@@ -1,19 +1,15 @@
 import { router } from "expo-router";
 import CameraIcon from "lucide-react-native/icons/camera";
 import ImageIcon from "lucide-react-native/icons/image";
-import StampIcon from "lucide-react-native/icons/stamp";
 import { useEffect, useRef } from "react";
 import { useAppLock } from "../contexts/AppLockContext";
-import { useDatabase } from "../contexts/DatabaseContext";
-import { useDialogs } from "../contexts/DialogContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useSession } from "../contexts/SessionContext";
 import { useToast } from "../contexts/ToastContext";
-import { countStampsByDay } from "../db/dayQueries";
-import { formatDayDate, getCurrentDayDate } from "../utils/dates";
+import { formatDayDate } from "../utils/dates";
 import { registerDraft } from "../utils/stampDrafts";
-import { formatCount } from "../utils/text";
 import { useActionMenu } from "./useActionMenu";
+import { useAdditionalStampConfirmation } from "./useAdditionalStampConfirmation";
 import { usePermissionExplanation } from "./usePermissionExplanation";
 import { useWriteGuard } from "./useWriteGuard";
 
@@ -27,29 +23,6 @@ const PICKER_ERROR_MESSAGES = {
 
 function openEditor(photo, dayDate) {
   router.push({ pathname: "/punch-out", params: { draftId: registerDraft({ photo, dayDate }) } });
-}
-
-/** Returns `confirmAdditionalStamp(dayDate)`, which asks first if that day already has a stamp. */
-export function useAdditionalStampConfirmation() {
-  const database = useDatabase();
-  const { clock } = useServices();
-  const { requestConfirmation } = useDialogs();
-
-  return async function confirmAdditionalStamp(dayDate) {
-    const stampCount = await countStampsByDay(database, dayDate);
-    if (stampCount === 0) {
-      return true;
-    }
-    const dayName =
-      dayDate === getCurrentDayDate(clock) ? "Today" : formatDayDate(dayDate, "d MMMM");
-    const countText = stampCount === 1 ? "a stamp" : formatCount(stampCount, "stamp");
-    return requestConfirmation({
-      icon: StampIcon,
-      title: "Add another stamp?",
-      message: `${dayName} already has ${countText}. Some days deserve more.`,
-      confirmLabel: "Add another"
-    });
-  };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useCallback, useState } from "react";
+import { toggleSelectedId } from "../utils/selection";
 import { useHardwareBack } from "./useHardwareBack";
 
 /** Multi-select state. `selectedIds` is null outside selection mode, which Android's Back ends. */
@@ -11,10 +12,7 @@ export function useStampSelection() {
   const startSelection = useCallback(() => setSelectedIds([]), []);
   const endSelection = useCallback(() => setSelectedIds(null), []);
   const toggleStamp = useCallback(
-    ({ id }) =>
-      setSelectedIds((ids) =>
-        ids?.includes(id) ? ids.filter((selectedId) => selectedId !== id) : [...(ids ?? []), id]
-      ),
+    ({ id }) => setSelectedIds((ids) => toggleSelectedId(ids ?? [], id)),
     []
   );
   useHardwareBack(isSelecting && isFocused, endSelection);

@@ -7,17 +7,15 @@ import Screen from "../../components/common/Screen";
 import SignatureForm from "../../components/Signature/SignatureForm";
 import { useEntitlement } from "../../contexts/EntitlementContext";
 import { useSession } from "../../contexts/SessionContext";
-import { useSyncStatus } from "../../contexts/SyncContext";
+import { useIsFirstSyncRunning } from "../../contexts/SyncContext";
 import { getSignatureStrokes } from "../../db/signature";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-
-const selectIsFirstSyncRunning = ({ isFirstSync, phase }) => isFirstSync && phase === "syncing";
 
 /** Setup ends when the account has a signature, whether it was drawn here or arrived by sync. */
 export default function SignatureSetupScreen() {
   const { updateUser } = useSession();
   const { isEntitled } = useEntitlement();
-  const isFirstSyncRunning = useSyncStatus(selectIsFirstSyncRunning);
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   // The parameter repeats the query when the sync ends, so that an earlier null is not trusted.
   const strokes = useLiveQuery(getSignatureStrokes, isFirstSyncRunning);
   const hasSignature = Boolean(strokes);

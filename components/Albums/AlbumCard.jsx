@@ -25,7 +25,7 @@ export default function AlbumCard({ album, width, onShowMenu }) {
           </AppText>
         </View>
       </Touchable>
-      <GalleryMenuButton name={album.name} onPress={() => onShowMenu(album)} />
+      <GalleryMenuButton name={album.name} onPress={onShowMenu} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GUTTERS } from "../../constants/theme";
 import { useModalResult } from "../../hooks/useModalResult";
+import { toggleSelectedId } from "../../utils/selection";
 import { formatCount } from "../../utils/text";
 import AlbumFilterChips from "../Collection/AlbumFilterChips";
 import MonthSheetList from "../Collection/MonthSheetList";
@@ -17,10 +18,7 @@ export default function StampPickerSheet({ onClosed }) {
   const { closeModal, modalProps } = useModalResult(onClosed);
 
   const toggleStamp = useCallback(
-    ({ id }) =>
-      setSelectedIds((ids) =>
-        ids.includes(id) ? ids.filter((selectedId) => selectedId !== id) : [...ids, id]
-      ),
+    ({ id }) => setSelectedIds((ids) => toggleSelectedId(ids, id)),
     []
   );
 

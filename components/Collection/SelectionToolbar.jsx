@@ -7,7 +7,7 @@ import { useDatabase } from "../../contexts/DatabaseContext";
 import { useToast } from "../../contexts/ToastContext";
 import { getAlbum } from "../../db/albums";
 import { updateStamps } from "../../db/stamps";
-import { useAlbumCreation } from "../../hooks/useAlbumCreation";
+import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
 import { useStampDeletion } from "../../hooks/useStampDeletion";
 import { useWriteGuard } from "../../hooks/useWriteGuard";
 import { formatCount } from "../../utils/text";
@@ -19,7 +19,7 @@ export default function SelectionToolbar({ stampIds, onFinished }) {
   const database = useDatabase();
   const showToast = useToast();
   const guardWrite = useWriteGuard();
-  const requestNewAlbum = useAlbumCreation();
+  const { requestCreation: requestNewAlbum } = useNamedRecordActions("album");
   const requestStampDeletion = useStampDeletion();
   const [isPickingAlbum, setIsPickingAlbum] = useState(false);
 

@@ -1,14 +1,14 @@
 import PlusIcon from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { listAlbums } from "../../db/albums";
-import { useAlbumCreation } from "../../hooks/useAlbumCreation";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
+import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 
 export default function AlbumChooser({ albumId, onChange }) {
   const albums = useLiveQuery(listAlbums) ?? [];
-  const requestNewAlbum = useAlbumCreation();
+  const { requestCreation: requestNewAlbum } = useNamedRecordActions("album");
   // The stamp's own album, or the one just created, comes first so that it is visible.
   const [leadingAlbumId, setLeadingAlbumId] = useState(albumId);
   const orderedAlbums = [

@@ -2,17 +2,14 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { NO_SCROLL_ANCHORING } from "../../constants/lists";
 import { GUTTERS } from "../../constants/theme";
-import { useSyncStatus } from "../../contexts/SyncContext";
 import { useContentWidth } from "../../hooks/useContentWidth";
 import LoadingState from "../common/LoadingState";
-import FirstSyncState from "../Sync/FirstSyncState";
 
 const COLUMN_GAP = 16;
 const LIST_PADDING = GUTTERS.card - COLUMN_GAP / 2;
 
 /** Walls or scrapbooks in columns. `records` is undefined while they load. */
 export default function GalleryGrid({ records, minCardWidth, renderCard, emptyState }) {
-  const isFirstSync = useSyncStatus((status) => status.isFirstSync);
   const listWidth = useContentWidth() - 2 * LIST_PADDING;
   const columnCount = Math.max(1, Math.floor(listWidth / (minCardWidth + COLUMN_GAP)));
   const cardWidth = listWidth / columnCount - COLUMN_GAP;
@@ -21,7 +18,7 @@ export default function GalleryGrid({ records, minCardWidth, renderCard, emptySt
     return <LoadingState />;
   }
   if (records.length === 0) {
-    return isFirstSync ? <FirstSyncState /> : emptyState;
+    return emptyState;
   }
   return (
     <FlashList

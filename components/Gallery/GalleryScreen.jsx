@@ -1,10 +1,10 @@
 import PlusIcon from "lucide-react-native/icons/plus";
-import { useGalleryActions } from "../../hooks/useGalleryActions";
+import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
 import ActionButton from "../common/ActionButton";
-import EmptyState from "../common/EmptyState";
 import IconAction from "../common/IconAction";
 import Screen from "../common/Screen";
 import TitleHeader from "../Header/TitleHeader";
+import EmptyListState from "../Sync/EmptyListState";
 import GalleryGrid from "./GalleryGrid";
 
 /** The tab that lists the `records` of `type` ("wall" or "scrapbook"), each as a `Card`. */
@@ -17,7 +17,7 @@ export default function GalleryScreen({
   icon,
   emptyMessage
 }) {
-  const { createAndOpenRecord, openRecord, showMenu } = useGalleryActions(type);
+  const { createAndOpenRecord, openRecord, showMenu } = useNamedRecordActions(type);
   const header = (
     <TitleHeader title={title}>
       <IconAction icon={PlusIcon} label={`New ${type}`} onPress={createAndOpenRecord} />
@@ -37,9 +37,9 @@ export default function GalleryScreen({
           />
         )}
         emptyState={
-          <EmptyState icon={icon} title={`No ${type}s yet`} message={emptyMessage}>
+          <EmptyListState icon={icon} title={`No ${type}s yet`} message={emptyMessage}>
             <ActionButton label={`Start a ${type}`} icon={PlusIcon} onPress={createAndOpenRecord} />
-          </EmptyState>
+          </EmptyListState>
         }
       />
     </Screen>

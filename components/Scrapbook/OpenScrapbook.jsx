@@ -8,7 +8,7 @@ import PrinterIcon from "lucide-react-native/icons/printer";
 import ShareIcon from "lucide-react-native/icons/share";
 import { useActionMenu } from "../../hooks/useActionMenu";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
-import { useGalleryActions } from "../../hooks/useGalleryActions";
+import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
 import { usePictureSharing } from "../../hooks/usePictureSharing";
 import { usePrinting } from "../../hooks/usePrinting";
 import { useScrapbookPages } from "../../hooks/useScrapbookPages";
@@ -24,7 +24,7 @@ export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {
   const showActionMenu = useActionMenu();
   const { sharePage } = usePictureSharing();
   const { printScrapbook } = usePrinting();
-  const { buildMenuActions } = useGalleryActions("scrapbook");
+  const { buildMenuActions } = useNamedRecordActions("scrapbook");
   const pages = useScrapbookPages(id, pageIds);
   const hasPages = pageIds.length > 0;
   useDisabledBackSwipe();

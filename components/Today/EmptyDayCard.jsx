@@ -1,6 +1,6 @@
 import StampIcon from "lucide-react-native/icons/stamp";
 import { ActivityIndicator } from "react-native";
-import { useSyncStatus } from "../../contexts/SyncContext";
+import { useIsFirstSyncRunning } from "../../contexts/SyncContext";
 import { useTheme } from "../../hooks/useTheme";
 import { parseDayDate } from "../../utils/dates";
 import Touchable from "../common/Touchable";
@@ -20,9 +20,7 @@ const WEEKDAY_PROMPTS = [
 
 export default function EmptyDayCard({ today, stampSize, onPress }) {
   const { colors } = useTheme();
-  const isFetchingDiary = useSyncStatus(
-    ({ isFirstSync, phase }) => isFirstSync && phase === "syncing"
-  );
+  const isFetchingDiary = useIsFirstSyncRunning();
   return (
     <TodayCard
       title="Make today’s stamp"

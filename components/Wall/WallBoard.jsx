@@ -6,10 +6,9 @@ import ShuffleIcon from "lucide-react-native/icons/shuffle";
 import { StyleSheet } from "react-native";
 import { useDatabase } from "../../contexts/DatabaseContext";
 import { addStampsToWall, scatterWall } from "../../db/walls";
-import { useActionMenu } from "../../hooks/useActionMenu";
 import { useCanvasEditor } from "../../hooks/useCanvasEditor";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
-import { useGalleryActions } from "../../hooks/useGalleryActions";
+import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
 import { usePictureSharing } from "../../hooks/usePictureSharing";
 import { useStampPicker } from "../../hooks/useStampPicker";
 import { useUndoHistory } from "../../hooks/useUndoHistory";
@@ -27,9 +26,9 @@ import BarHeader from "../Header/BarHeader";
 export default function WallBoard({ wall: { id, name, items } }) {
   const database = useDatabase();
   const requestStampIds = useStampPicker();
-  const showActionMenu = useActionMenu();
+
   const { shareWall } = usePictureSharing();
-  const { buildMenuActions } = useGalleryActions("wall");
+  const { showMenu } = useNamedRecordActions("wall");
   const { canUndo, runEdit, undoLastEdit } = useUndoHistory();
   const editor = useCanvasEditor("wallItem", items, runEdit);
   const isEmpty = items.length === 0;
@@ -45,11 +44,6 @@ export default function WallBoard({ wall: { id, name, items } }) {
   function scatterStamps() {
     editor.selectElement(null);
     runEdit(() => scatterWall(database, id));
-  }
-
-  function showMenu() {
-    const actions = buildMenuActions(id, name, { runEdit, onDeleted: navigateBack });
-    showActionMenu({ title: name, actions });
   }
 
   function renderCanvas(width) {
@@ -81,7 +75,11 @@ export default function WallBoard({ wall: { id, name, items } }) {
         disabled={isEmpty}
         onPress={() => shareWall(id)}
       />
-      <IconAction icon={EllipsisIcon} label="Wall options" onPress={showMenu} />
+      <IconAction
+        icon={EllipsisIcon}
+        label="Wall options"
+        onPress={() => showMenu(id, name, { runEdit, onDeleted: navigateBack })}
+      />
     </BarHeader>
   );
 

@@ -19,11 +19,7 @@ export default function Toast({ message }) {
       pointerEvents="none"
       style={[styles.container, { top: insets.top + TOP_OFFSET }]}
     >
-      <View
-        role="alert"
-
-        style={[styles.toast, { backgroundColor: colors.text }]}
-      >
+      <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
         <AppText variant="detail" color="background" style={styles.message}>
           {message}
         </AppText>

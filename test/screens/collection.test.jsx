@@ -1,7 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { createAlbum } from "../../db/albums";
 import { upsertRecords } from "../../db/recordRows";
 import { getStamp, listRecentlyDeletedStamps } from "../../db/stampQueries";
+import { updateStamps } from "../../db/stamps";
 import { generateSeedRecords } from "../../dev/seed/seedRecords";
 import { addTestDevice, addTestStamp, createTestDiary } from "../helpers/diary";
 import { pressControl, renderApp } from "../helpers/renderApp";
@@ -153,6 +154,21 @@ describe("multi-select", () => {
 
     await screen.findByText("Moved 1 stamp to Food");
     expect(await listAlbumNames()).toEqual([null, "Food", null]);
+  });
+
+  test("leaves the selected stamps in their album when naming a new one is cancelled", async () => {
+    const albumId = await createAlbum(diary.database, "Walks");
+    await updateStamps(diary.database, stampIds, { albumId });
+    openCollection();
+    await selectStamps("Soup");
+    await pressControl("Move to album");
+    await pressControl("New album");
+    await screen.findByLabelText("Album name");
+
+    await pressControl("Close");
+
+    await waitFor(() => expect(screen.queryByLabelText("Album name")).not.toBeOnTheScreen());
+    expect(await listAlbumNames()).toEqual(["Walks", "Walks", "Walks"]);
   });
 
   test("deletes the selected stamps and renumbers the sheet", async () => {

@@ -12,8 +12,8 @@ import LoadingState from "../../../components/common/LoadingState";
 import Screen from "../../../components/common/Screen";
 import BarHeader from "../../../components/Header/BarHeader";
 import { getAlbum } from "../../../db/albums";
-import { useAlbumMenu } from "../../../hooks/useAlbumMenu";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
+import { useNamedRecordActions } from "../../../hooks/useNamedRecordActions";
 import { useStampSelection } from "../../../hooks/useStampSelection";
 import { navigateBack } from "../../../utils/navigation";
 
@@ -25,7 +25,7 @@ export default function AlbumScreen() {
   const { albumId } = useLocalSearchParams();
   const album = useLiveQuery(getAlbum, albumId);
   const selection = useStampSelection();
-  const showAlbumMenu = useAlbumMenu();
+  const { showMenu } = useNamedRecordActions("album");
 
   if (!album) {
     return (
@@ -53,7 +53,7 @@ export default function AlbumScreen() {
       <IconAction
         icon={EllipsisIcon}
         label="Album options"
-        onPress={() => showAlbumMenu(album, navigateBack)}
+        onPress={() => showMenu(album.id, album.name, { onDeleted: navigateBack })}
       />
     </BarHeader>
   );

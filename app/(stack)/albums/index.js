@@ -2,21 +2,18 @@ import FolderIcon from "lucide-react-native/icons/folder";
 import PlusIcon from "lucide-react-native/icons/plus";
 import AlbumGrid from "../../../components/Albums/AlbumGrid";
 import ActionButton from "../../../components/common/ActionButton";
-import EmptyState from "../../../components/common/EmptyState";
 import IconAction from "../../../components/common/IconAction";
 import LoadingState from "../../../components/common/LoadingState";
 import Screen from "../../../components/common/Screen";
 import BarHeader from "../../../components/Header/BarHeader";
-import FirstSyncState from "../../../components/Sync/FirstSyncState";
-import { useSyncStatus } from "../../../contexts/SyncContext";
+import EmptyListState from "../../../components/Sync/EmptyListState";
 import { listAlbums } from "../../../db/albums";
-import { useAlbumCreation } from "../../../hooks/useAlbumCreation";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
+import { useNamedRecordActions } from "../../../hooks/useNamedRecordActions";
 
 export default function AlbumsScreen() {
   const albums = useLiveQuery(listAlbums);
-  const isFirstSync = useSyncStatus((status) => status.isFirstSync);
-  const requestNewAlbum = useAlbumCreation();
+  const { requestCreation: requestNewAlbum } = useNamedRecordActions("album");
 
   function renderContent() {
     if (!albums) {
@@ -25,17 +22,14 @@ export default function AlbumsScreen() {
     if (albums.length > 0) {
       return <AlbumGrid albums={albums} />;
     }
-    if (isFirstSync) {
-      return <FirstSyncState />;
-    }
     return (
-      <EmptyState
+      <EmptyListState
         icon={FolderIcon}
         title="No albums yet"
         message="Gather stamps that belong together: a trip, a season, a very good dog."
       >
         <ActionButton label="Start an album" icon={PlusIcon} onPress={requestNewAlbum} />
-      </EmptyState>
+      </EmptyListState>
     );
   }
 

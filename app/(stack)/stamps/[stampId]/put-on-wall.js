@@ -2,24 +2,24 @@ import { router, useLocalSearchParams } from "expo-router";
 import PinIcon from "lucide-react-native/icons/pin";
 import PlusIcon from "lucide-react-native/icons/plus";
 import ActionButton from "../../../../components/common/ActionButton";
-import EmptyState from "../../../../components/common/EmptyState";
 import IconAction from "../../../../components/common/IconAction";
 import Screen from "../../../../components/common/Screen";
 import GalleryGrid from "../../../../components/Gallery/GalleryGrid";
 import BarHeader from "../../../../components/Header/BarHeader";
+import EmptyListState from "../../../../components/Sync/EmptyListState";
 import WallCard, { MIN_WALL_CARD_WIDTH } from "../../../../components/Wall/WallCard";
 import { useDatabase } from "../../../../contexts/DatabaseContext";
 import { listStampPlacements } from "../../../../db/placements";
 import { listWalls, putStampOnWall } from "../../../../db/walls";
-import { useGalleryActions } from "../../../../hooks/useGalleryActions";
 import { useLiveQuery } from "../../../../hooks/useLiveQuery";
+import { useNamedRecordActions } from "../../../../hooks/useNamedRecordActions";
 import { useWriteGuard } from "../../../../hooks/useWriteGuard";
 
 export default function PutOnWallScreen() {
   const { stampId } = useLocalSearchParams();
   const database = useDatabase();
   const guardWrite = useWriteGuard();
-  const { requestCreation } = useGalleryActions("wall");
+  const { requestCreation } = useNamedRecordActions("wall");
   const walls = useLiveQuery(listWalls);
   const placements = useLiveQuery(listStampPlacements, [stampId]);
 
@@ -57,9 +57,9 @@ export default function PutOnWallScreen() {
           />
         )}
         emptyState={
-          <EmptyState icon={PinIcon} title="No walls yet" message="Start one with this stamp.">
+          <EmptyListState icon={PinIcon} title="No walls yet" message="Start one with this stamp.">
             <ActionButton label="Start a wall" icon={PlusIcon} onPress={chooseNewWall} />
-          </EmptyState>
+          </EmptyListState>
         }
       />
     </Screen>

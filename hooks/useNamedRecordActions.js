@@ -4,12 +4,20 @@ import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { MAX_NAME_LENGTH, MAX_TITLE_LENGTH } from "../constants/limits";
 import { useDatabase } from "../contexts/DatabaseContext";
 import { useDialogs } from "../contexts/DialogContext";
+import { createAlbum, deleteAlbum, renameAlbum } from "../db/albums";
 import { createScrapbook, deleteScrapbook, renameScrapbook } from "../db/scrapbooks";
 import { createWall, deleteWall, renameWall } from "../db/walls";
 import { useActionMenu } from "./useActionMenu";
 import { useWriteGuard } from "./useWriteGuard";
 
-const SUBJECTS = {
+const CONFIG_BY_TYPE = {
+  album: {
+    prompt: { label: "Album name", placeholder: "Sunday walks", maxLength: MAX_NAME_LENGTH },
+    deletionMessage: "Its stamps stay in your Collection.",
+    createRecord: createAlbum,
+    renameRecord: renameAlbum,
+    deleteRecord: deleteAlbum
+  },
   wall: {
     prompt: { label: "Wall name", placeholder: "Spring, so far", maxLength: MAX_NAME_LENGTH },
     deletionMessage: "Its stamps stay in your Collection.",
@@ -30,9 +38,10 @@ const SUBJECTS = {
   }
 };
 
-/** The dialogs that create, rename and delete a record of `type`: "wall" or "scrapbook". */
-export function useGalleryActions(type) {
-  const { prompt, deletionMessage, createRecord, renameRecord, deleteRecord } = SUBJECTS[type];
+/** The dialogs that create, rename and delete a record of `type`: album, wall or scrapbook. */
+export function useNamedRecordActions(type) {
+  const { prompt, deletionMessage, createRecord, renameRecord, deleteRecord } =
+    CONFIG_BY_TYPE[type];
   const database = useDatabase();
   const { requestConfirmation, requestText } = useDialogs();
   const showActionMenu = useActionMenu();
@@ -40,12 +49,12 @@ export function useGalleryActions(type) {
 
   const openRecord = (id) => router.navigate(`/${type}s/${id}`);
 
-  /** Resolves to the new record's id, if it was created. */
+  /** Resolves to the new record's id, or to undefined if none was created. */
   function requestCreation() {
     return guardWrite(async () => {
       const title = `New ${type}`;
       const name = await requestText({ ...prompt, title, submitLabel: `Create ${type}` });
-      return name && createRecord(database, name);
+      return name === null ? undefined : createRecord(database, name);
     });
   }
 
@@ -93,6 +102,7 @@ export function useGalleryActions(type) {
     requestCreation,
     createAndOpenRecord,
     buildMenuActions,
-    showMenu: (id, name) => showActionMenu({ title: name, actions: buildMenuActions(id, name) })
+    showMenu: (id, name, options) =>
+      showActionMenu({ title: name, actions: buildMenuActions(id, name, options) })
   };
 }
