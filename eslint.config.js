@@ -9,6 +9,7 @@ const LAYERS = [
   ["app"],
   ["components", "contexts", "hooks"],
   ["archive", "print"],
+  ["photos"],
   ["sync"],
   ["services"],
   ["api", "db"],

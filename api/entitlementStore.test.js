@@ -1,8 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { createAccountStorage } from "../db/accountStorage";
 import { createFakeBilling } from "../dev/fakeBilling";
 import { createTestClock } from "../test/services/deviceState";
 import { createMemoryKeyValueStorage } from "../test/services/memoryStorage";
-import { createAccountStorage } from "../utils/accountStorage";
 import { createEntitlementStore } from "./entitlementStore";
 
 function createDependencies(status) {

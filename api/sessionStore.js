@@ -1,11 +1,11 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { createAccountStorage } from "../db/accountStorage";
 import {
   eraseMarkedDiaries,
   listEarlierUserIds,
   markDiaryForErasure,
   registerDiary
 } from "../db/localDiaries";
-import { createAccountStorage } from "../utils/accountStorage";
 import { createStore } from "../utils/store";
 import { deleteAccount, fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
 import { createApiClient } from "./client";

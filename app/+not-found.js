@@ -3,8 +3,8 @@ import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import ActionButton from "../components/common/ActionButton";
 import EmptyState from "../components/common/EmptyState";
 import Screen from "../components/common/Screen";
+import { getHomePath } from "../components/Shell/navigation";
 import { useSession } from "../contexts/SessionContext";
-import { getHomePath } from "../utils/navigation";
 
 export default function UnknownLinkScreen() {
   const homePath = getHomePath(useSession());

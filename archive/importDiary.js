@@ -1,8 +1,8 @@
 import { MAX_PHOTO_SIDE_PX, THUMBNAIL_SIDE_PX } from "../constants/limits";
 import { listStampIdsDeletedSince, mergeRecords } from "../db/mergeRecords";
-import { hasJpegMetadata } from "../utils/jpegMetadata";
+import { hasJpegMetadata } from "../photos/jpegMetadata";
+import { renderScaledJpeg } from "../photos/photoProcessing";
 import { buildPhotoPaths } from "../utils/photoPaths";
-import { renderScaledJpeg } from "../utils/photoProcessing";
 import { ArchiveError, requireFreeSpace, throwIfCancelled } from "./archiveError";
 import { MAX_MANIFEST_BYTES, MAX_PHOTO_BYTES } from "./archiveLimits";
 import { validateJpeg } from "./jpegValidation";

@@ -1,6 +1,6 @@
 // Applies the server's rules for an upload, so that every imported photo can sync.
 import { MAX_PHOTO_SIDE_PX } from "../constants/limits";
-import { listJpegSegments, readUint16, START_OF_SCAN_MARKER } from "../utils/jpegMetadata";
+import { listJpegSegments, readUint16, START_OF_SCAN_MARKER } from "../photos/jpegMetadata";
 import { ArchiveError } from "./archiveError";
 
 const END_OF_IMAGE_MARKER = 0xd9;

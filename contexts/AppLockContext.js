@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
-import { createAppLockStore } from "../utils/appLockStore";
+import { createAppLockStore } from "./appLockStore";
 import { useServices } from "./ServicesContext";
 import { useSession } from "./SessionContext";
 

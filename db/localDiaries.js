@@ -1,7 +1,7 @@
 // Tracks the diaries on this device, one for each user id that has signed in. An entry is
 // { userId, authSubject }, or { userId, isErasing: true } from the start of an erasure to its end.
-import { createAccountStorage } from "../utils/accountStorage";
 import { buildDiaryDirectoryPath } from "../utils/photoPaths";
+import { createAccountStorage } from "./accountStorage";
 import { buildDatabaseName } from "./database";
 
 const KEY_PREFIX = "diary.";

@@ -4,8 +4,8 @@ import {
   PAGE_SIGNATURE_RATIO,
   PAGE_STAMP_RATIO,
   PAGE_TEXT_RATIOS
-} from "../utils/canvasGeometry";
-import { buildNewStampPoses, findOpenPoses } from "../utils/canvasLayout";
+} from "../utils/canvas/canvasGeometry";
+import { buildNewStampPoses, findOpenPoses } from "../utils/canvas/canvasLayout";
 import { clampNumber } from "../utils/numbers";
 import { attachStamps, calculateFrontZ } from "./canvasElements";
 import { listLiveRecords } from "./localWrites";

@@ -1,5 +1,5 @@
-import { calculateWallStampRatio, WALL_CANVAS } from "../utils/canvasGeometry";
-import { buildNewStampPoses, buildScatteredPoses } from "../utils/canvasLayout";
+import { calculateWallStampRatio, WALL_CANVAS } from "../utils/canvas/canvasGeometry";
+import { buildNewStampPoses, buildScatteredPoses } from "../utils/canvas/canvasLayout";
 import { attachStamps, calculateFrontZ } from "./canvasElements";
 import { deleteRecords, saveRecord } from "./localWrites";
 import { buildCreateEdit, buildUpdateEdit, writeEdits } from "./reversibleEdits";

@@ -7,7 +7,7 @@ import {
   PAGE_STAMP_RATIO,
   PAGE_TEXT_RATIOS,
   WALL_CANVAS
-} from "../utils/canvasGeometry";
+} from "../utils/canvas/canvasGeometry";
 import { fitSignature } from "../utils/signaturePath";
 import { buildHtml, formatPercentage } from "./html";
 import { buildStampHtml } from "./stampHtml";

@@ -1,5 +1,5 @@
+import { renderScaledJpeg } from "../photos/photoProcessing";
 import { encodeBase64 } from "../utils/base64";
-import { renderScaledJpeg } from "../utils/photoProcessing";
 import { getLargestPhotoPath, resolveLocalPhoto } from "./localPhotos";
 
 /**

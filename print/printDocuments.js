@@ -5,7 +5,7 @@ import { listPages } from "../db/pages";
 import { getScrapbook } from "../db/scrapbooks";
 import { getSignatureStrokes } from "../db/signature";
 import { listStampsByMonth } from "../db/stampQueries";
-import { PAGE_STAMP_RATIO } from "../utils/canvasGeometry";
+import { PAGE_STAMP_RATIO } from "../utils/canvas/canvasGeometry";
 import { formatMonth } from "../utils/dates";
 import { formatCount } from "../utils/text";
 import { buildPageHtml } from "./canvasHtml";

@@ -1,3 +1,4 @@
+import { createAccountStorage } from "../db/accountStorage";
 import { createAlbum, listAlbums } from "../db/albums";
 import { buildDatabaseName, openDatabase } from "../db/database";
 import { getStamp } from "../db/stampQueries";
@@ -12,7 +13,6 @@ import {
   syncTestDiary
 } from "../test/helpers/sync";
 import { BOTH_VARIANTS, createSyncedPair, flushPromises } from "../test/helpers/syncPair";
-import { createAccountStorage } from "../utils/accountStorage";
 
 const PULL_ROUTE = "GET /sync/records";
 

@@ -2,7 +2,7 @@ import Screen from "../../components/common/Screen";
 import ArchiveChoices from "../../components/Export/ArchiveChoices";
 import TransferStatus from "../../components/Export/TransferStatus";
 import BarHeader from "../../components/Header/BarHeader";
-import { useArchiveTransfer } from "../../hooks/useArchiveTransfer";
+import { useArchiveTransfer } from "../../hooks/sharing/useArchiveTransfer";
 
 export default function ExportScreen() {
   const { transfer, startExport, startImport, closeTransfer } = useArchiveTransfer();

@@ -8,7 +8,7 @@ import LegalLinks from "../../components/Legal/LegalLinks";
 import MembershipPitch from "../../components/Paywall/MembershipPitch";
 import { GUTTERS } from "../../constants/theme";
 import { useEntitlement } from "../../contexts/EntitlementContext";
-import { usePurchaseRestoration } from "../../hooks/usePurchaseRestoration";
+import { usePurchaseRestoration } from "../../hooks/membership/usePurchaseRestoration";
 import { describeMembership } from "../../utils/membershipLabels";
 
 export default function MembershipScreen() {

@@ -8,18 +8,18 @@ import BarHeader from "../../components/Header/BarHeader";
 import LegalLinks from "../../components/Legal/LegalLinks";
 import MembershipPitch from "../../components/Paywall/MembershipPitch";
 import PlanPicker from "../../components/Paywall/PlanPicker";
+import { navigateBack } from "../../components/Shell/navigation";
 import { GUTTERS } from "../../constants/theme";
 import { useEntitlement } from "../../contexts/EntitlementContext";
+import { useProducts } from "../../hooks/membership/useProducts";
+import { usePurchaseRestoration } from "../../hooks/membership/usePurchaseRestoration";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
-import { useProducts } from "../../hooks/useProducts";
-import { usePurchaseRestoration } from "../../hooks/usePurchaseRestoration";
 import {
   describeMembership,
   describePurchaseError,
   formatPurchaseLabel
 } from "../../utils/membershipLabels";
-import { navigateBack } from "../../utils/navigation";
 
 const EDITOR_ROUTE_NAMES = ["punch-out", "stamps/[stampId]/edit"];
 

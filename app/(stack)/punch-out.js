@@ -3,7 +3,7 @@ import ImageOffIcon from "lucide-react-native/icons/image-off";
 import { useEffect, useState } from "react";
 import EditorNotice from "../../components/Editor/EditorNotice";
 import NewStampEditor from "../../components/Editor/NewStampEditor";
-import { getDraft, removeDraft } from "../../utils/stampDrafts";
+import { getDraft, removeDraft } from "../../components/Editor/stampDrafts";
 
 export default function PunchOutScreen() {
   const { draftId } = useLocalSearchParams();

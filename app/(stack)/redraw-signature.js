@@ -1,10 +1,10 @@
 import AppText from "../../components/common/AppText";
 import Screen from "../../components/common/Screen";
 import BarHeader from "../../components/Header/BarHeader";
+import { navigateBack } from "../../components/Shell/navigation";
 import SignatureForm from "../../components/Signature/SignatureForm";
 import { useToast } from "../../contexts/ToastContext";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
-import { navigateBack } from "../../utils/navigation";
 
 export default function RedrawSignatureScreen() {
   const showToast = useToast();

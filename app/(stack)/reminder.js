@@ -8,9 +8,9 @@ import ReminderPreview from "../../components/Reminder/ReminderPreview";
 import SettingsRow from "../../components/Settings/SettingsRow";
 import SettingsSection from "../../components/Settings/SettingsSection";
 import { useReminder } from "../../contexts/ReminderContext";
-import { useNotificationPermission } from "../../hooks/useNotificationPermission";
+import { useNotificationPermission } from "../../hooks/reminder/useNotificationPermission";
+import { useReminderTimeLabel } from "../../hooks/reminder/useReminderTimeLabel";
 import { usePermissionExplanation } from "../../hooks/usePermissionExplanation";
-import { useReminderTimeLabel } from "../../hooks/useReminderTimeLabel";
 import { useToday } from "../../hooks/useToday";
 import { getReminderLocalTime } from "../../utils/reminders";
 

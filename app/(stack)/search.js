@@ -5,7 +5,7 @@ import NoSearchResults from "../../components/Search/NoSearchResults";
 import SearchHeader from "../../components/Search/SearchHeader";
 import SearchResults from "../../components/Search/SearchResults";
 import SearchSuggestions from "../../components/Search/SearchSuggestions";
-import { useStampSearch } from "../../hooks/useStampSearch";
+import { useStampSearch } from "../../hooks/browse/useStampSearch";
 import { useTheme } from "../../hooks/useTheme";
 
 export default function SearchScreen() {

@@ -13,8 +13,8 @@ import SettingsSection from "../../components/Settings/SettingsSection";
 import { useSession } from "../../contexts/SessionContext";
 import { useSyncStatus } from "../../contexts/SyncContext";
 import { countRecentlyDeletedStamps } from "../../db/stampQueries";
+import { useLocationPostmark } from "../../hooks/editor/useLocationPostmark";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useLocationPostmark } from "../../hooks/useLocationPostmark";
 import { formatNumber } from "../../utils/numbers";
 import { PHASE_LABELS } from "../../utils/syncLabels";
 

@@ -14,8 +14,8 @@ import ReadOnlyNotice from "../../components/common/ReadOnlyNotice";
 import Screen from "../../components/common/Screen";
 import TitleHeader from "../../components/Header/TitleHeader";
 import { getLastDayDate } from "../../db/stampQueries";
+import { useStampSelection } from "../../hooks/browse/useStampSelection";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useStampSelection } from "../../hooks/useStampSelection";
 
 export default function CollectionScreen() {
   const [albumId, setAlbumId] = useState(null);

@@ -12,9 +12,9 @@ import TodayHeader from "../../components/Today/TodayHeader";
 import TodayList from "../../components/Today/TodayList";
 import { GUTTERS } from "../../constants/theme";
 import { listStampsByDays } from "../../db/stampQueries";
+import { usePendingPhotoRecovery, useStampCreation } from "../../hooks/editor/useStampCreation";
 import { useContentWidth } from "../../hooks/useContentWidth";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { usePendingPhotoRecovery, useStampCreation } from "../../hooks/useStampCreation";
 import { useToday } from "../../hooks/useToday";
 import { addDaysToDayDate } from "../../utils/dates";
 

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { GUTTERS, MAX_CONTENT_WIDTH } from "../../constants/theme";
+import { useNamedRecordActions } from "../../hooks/browse/useNamedRecordActions";
 import { useContentWidth } from "../../hooks/useContentWidth";
-import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
 import AlbumCard from "./AlbumCard";
 
 const COLUMN_GAP = 14;

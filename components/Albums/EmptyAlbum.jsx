@@ -1,7 +1,7 @@
 import FolderOpenIcon from "lucide-react-native/icons/folder-open";
 import { useDatabase } from "../../contexts/DatabaseContext";
 import { updateStamps } from "../../db/stamps";
-import { useStampPicker } from "../../hooks/useStampPicker";
+import { useStampPicker } from "../../hooks/browse/useStampPicker";
 import { useWriteGuard } from "../../hooks/useWriteGuard";
 import ActionButton from "../common/ActionButton";
 import EmptyListState from "../Sync/EmptyListState";

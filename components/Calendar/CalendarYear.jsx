@@ -3,8 +3,8 @@ import { useCalendars } from "expo-localization";
 import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { GUTTERS, MIN_TARGET_SIZE } from "../../constants/theme";
+import { useStampCreation } from "../../hooks/editor/useStampCreation";
 import { useContentWidth } from "../../hooks/useContentWidth";
-import { useStampCreation } from "../../hooks/useStampCreation";
 import { DAYS_PER_WEEK, getInitialMonthIndex, listMonthsOfYear } from "../../utils/calendarMonths";
 import CalendarMonth from "./CalendarMonth";
 

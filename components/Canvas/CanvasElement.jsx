@@ -1,9 +1,13 @@
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { SHADOWS } from "../../constants/theme";
-import { useElementMotion } from "../../hooks/useElementMotion";
-import { describeElement, describePose, listElementActions } from "../../utils/canvasAccessibility";
-import { buildPoseTransform } from "../../utils/canvasGeometry";
+import { useElementMotion } from "../../hooks/motion/useElementMotion";
+import {
+  describeElement,
+  describePose,
+  listElementActions
+} from "../../utils/canvas/canvasAccessibility";
+import { buildPoseTransform } from "../../utils/canvas/canvasGeometry";
 import ElementContent from "./ElementContent";
 import { buildElementBoxStyle } from "./elementStyles";
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { useCanvasGesture } from "../../hooks/useCanvasGesture";
-import { applyPoseAction, describePose } from "../../utils/canvasAccessibility";
-import { getElementSize } from "../../utils/canvasGeometry";
-import { getSwipeDirection } from "../../utils/canvasGesture";
+import { useCanvasGesture } from "../../hooks/canvas/useCanvasGesture";
+import { applyPoseAction, describePose } from "../../utils/canvas/canvasAccessibility";
+import { getElementSize } from "../../utils/canvas/canvasGeometry";
+import { getSwipeDirection } from "../../utils/canvas/canvasGesture";
 import CanvasElement from "./CanvasElement";
 import SelectionFrame from "./SelectionFrame";
 

@@ -1,4 +1,4 @@
-import { PAGE_CANVAS, PAGE_STAMP_RATIO } from "../../utils/canvasGeometry";
+import { PAGE_CANVAS, PAGE_STAMP_RATIO } from "../../utils/canvas/canvasGeometry";
 import PageSurface from "./PageSurface";
 import StaticElements from "./StaticElements";
 

@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { PAPER_COLORS, SHADOWS } from "../../constants/theme";
-import { PAGE_CANVAS } from "../../utils/canvasGeometry";
+import { PAGE_CANVAS } from "../../utils/canvas/canvasGeometry";
 
 const BINDING_COLORS = [`${PAPER_COLORS.shadow}38`, `${PAPER_COLORS.shadow}00`];
 

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import { FONTS, PAPER_COLORS } from "../../constants/theme";
-import { PAGE_TEXT_RATIOS } from "../../utils/canvasGeometry";
+import { PAGE_TEXT_RATIOS } from "../../utils/canvas/canvasGeometry";
 
 // Text is laid out as on a canvas of this width and then scaled, so its line breaks never change.
 const LAYOUT_CANVAS_WIDTH = 500;

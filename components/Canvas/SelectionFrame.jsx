@@ -4,8 +4,12 @@ import XIcon from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { PAPER_COLORS } from "../../constants/theme";
-import { useElementMotion } from "../../hooks/useElementMotion";
-import { calculateFrameSize, getCenterPoint, HANDLE_CORNERS } from "../../utils/canvasHitTesting";
+import { useElementMotion } from "../../hooks/motion/useElementMotion";
+import {
+  calculateFrameSize,
+  getCenterPoint,
+  HANDLE_CORNERS
+} from "../../utils/canvas/canvasHitTesting";
 import SelectionHandle from "./SelectionHandle";
 
 /** The outline and the handles of the selected element, drawn over the whole canvas. */

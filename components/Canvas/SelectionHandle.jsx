@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { MIN_TARGET_SIZE, PAPER_COLORS, SHADOWS } from "../../constants/theme";
-import { calculateHandlePoint } from "../../utils/canvasHitTesting";
+import { calculateHandlePoint } from "../../utils/canvas/canvasHitTesting";
 import Touchable from "../common/Touchable";
 
 /** A round handle on the selection frame. Without `onPress`, its touches go to the canvas. */

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { buildPoseTransform, getElementSize } from "../../utils/canvasGeometry";
+import { buildPoseTransform, getElementSize } from "../../utils/canvas/canvasGeometry";
 import ElementContent from "./ElementContent";
 import { buildElementBoxStyle } from "./elementStyles";
 

@@ -1,4 +1,4 @@
-import { calculateWallStampRatio, WALL_CANVAS } from "../../utils/canvasGeometry";
+import { calculateWallStampRatio, WALL_CANVAS } from "../../utils/canvas/canvasGeometry";
 import StaticElements from "./StaticElements";
 import WallSurface from "./WallSurface";
 

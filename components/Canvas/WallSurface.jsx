@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { PAPER_COLORS } from "../../constants/theme";
-import { WALL_CANVAS } from "../../utils/canvasGeometry";
+import { WALL_CANVAS } from "../../utils/canvas/canvasGeometry";
 
 const CORNER_RADIUS_RATIO = 0.08;
 const COLUMN_COUNT = 15;

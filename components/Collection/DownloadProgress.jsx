@@ -3,7 +3,7 @@ import { GUTTERS } from "../../constants/theme";
 import { useSyncStatus } from "../../contexts/SyncContext";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
-import TransferProgress from "../Sync/TransferProgress";
+import SyncProgressBar from "../Sync/SyncProgressBar";
 
 // Fewer thumbnails arrive before the line could be read, and it would only shift the list.
 const MIN_THUMBNAIL_COUNT = 5;
@@ -23,7 +23,7 @@ export default function DownloadProgress() {
           ? `${countText} will arrive when you’re back online`
           : `${countText} still to arrive`}
       </AppText>
-      <TransferProgress remainingCount={thumbnailCount} />
+      <SyncProgressBar remainingCount={thumbnailCount} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import StampIcon from "lucide-react-native/icons/stamp";
-import { useStampCreation } from "../../hooks/useStampCreation";
+import { useStampCreation } from "../../hooks/editor/useStampCreation";
 import { useToday } from "../../hooks/useToday";
 import ActionButton from "../common/ActionButton";
 import EmptyListState from "../Sync/EmptyListState";

@@ -1,7 +1,7 @@
 import { useScrollToTop } from "expo-router";
 import { useCallback, useRef } from "react";
 import { useStampViewer } from "../../contexts/StampViewerContext";
-import { usePrinting } from "../../hooks/usePrinting";
+import { usePrinting } from "../../hooks/sharing/usePrinting";
 import MonthSheetList from "./MonthSheetList";
 import SelectionToolbar from "./SelectionToolbar";
 

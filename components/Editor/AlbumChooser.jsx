@@ -1,8 +1,8 @@
 import PlusIcon from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { listAlbums } from "../../db/albums";
+import { useNamedRecordActions } from "../../hooks/browse/useNamedRecordActions";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
 import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 

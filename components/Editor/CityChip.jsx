@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useToast } from "../../contexts/ToastContext";
-import { useLocationPostmark } from "../../hooks/useLocationPostmark";
+import { useLocationPostmark } from "../../hooks/editor/useLocationPostmark";
 import { findCurrentCity } from "../../utils/cities";
 import Chip from "../common/Chip";
 import CitySheet from "./CitySheet";

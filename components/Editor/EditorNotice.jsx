@@ -1,8 +1,8 @@
-import { navigateBack } from "../../utils/navigation";
 import ActionButton from "../common/ActionButton";
 import EmptyState from "../common/EmptyState";
 import Screen from "../common/Screen";
 import BarHeader from "../Header/BarHeader";
+import { navigateBack } from "../Shell/navigation";
 
 /** Replaces the editor when it has nothing to edit; see EmptyState for the props. */
 export default function EditorNotice(props) {

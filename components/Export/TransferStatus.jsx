@@ -4,9 +4,9 @@ import { AccessibilityInfo } from "react-native";
 import ActionButton from "../common/ActionButton";
 import EmptyState from "../common/EmptyState";
 import { describeArchiveError } from "./archiveMessages";
+import ArchiveProgress from "./ArchiveProgress";
 import ExportResult from "./ExportResult";
 import ImportResult from "./ImportResult";
-import TransferProgress from "./TransferProgress";
 
 const FAILURE_TITLES = { export: "We couldn’t export", import: "Nothing was imported" };
 const RETRY_LABELS = { export: "Try again", import: "Choose a file" };
@@ -35,7 +35,7 @@ export default function TransferStatus({ transfer, onRetry, onClose }) {
     );
   }
   if (!result) {
-    return <TransferProgress transfer={transfer} onCancel={onClose} />;
+    return <ArchiveProgress transfer={transfer} onCancel={onClose} />;
   }
   return direction === "export" ? (
     <ExportResult archive={result} onDone={onClose} />

@@ -1,5 +1,5 @@
 import PlusIcon from "lucide-react-native/icons/plus";
-import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
+import { useNamedRecordActions } from "../../hooks/browse/useNamedRecordActions";
 import ActionButton from "../common/ActionButton";
 import IconAction from "../common/IconAction";
 import Screen from "../common/Screen";

@@ -1,9 +1,9 @@
-import { navigateBack } from "../../utils/navigation";
 import ActionButton from "../common/ActionButton";
 import EmptyState from "../common/EmptyState";
 import LoadingState from "../common/LoadingState";
 import Screen from "../common/Screen";
 import BarHeader from "../Header/BarHeader";
+import { navigateBack } from "../Shell/navigation";
 
 /** Stands in for a wall or scrapbook that is still loading, or that no longer exists. */
 export default function MissingRecordScreen({ type, icon, isLoading }) {

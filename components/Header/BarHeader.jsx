@@ -3,9 +3,9 @@ import XIcon from "lucide-react-native/icons/x";
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { MIN_TARGET_SIZE } from "../../constants/theme";
-import { navigateBack } from "../../utils/navigation";
 import AppText from "../common/AppText";
 import IconAction from "../common/IconAction";
+import { navigateBack } from "../Shell/navigation";
 import HeaderFrame from "./HeaderFrame";
 
 /** The header of a pushed screen: Back (or Close), a centered title, and `children` as actions. */

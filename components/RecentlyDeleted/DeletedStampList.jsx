@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import { RECENTLY_DELETED_DAYS } from "../../constants/limits";
 import { GUTTERS } from "../../constants/theme";
-import { useRecentlyDeletedActions } from "../../hooks/useRecentlyDeletedActions";
+import { useRecentlyDeletedActions } from "../../hooks/browse/useRecentlyDeletedActions";
 import ActionButton from "../common/ActionButton";
 import AppText from "../common/AppText";
 import DeletedStampCard from "./DeletedStampCard";

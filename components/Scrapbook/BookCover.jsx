@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import BookOpenIcon from "lucide-react-native/icons/book-open";
 import { StyleSheet, Text, View } from "react-native";
 import { COVER_COLORS, FONTS, PAPER_COLORS, SHADOWS } from "../../constants/theme";
-import { PAGE_CANVAS } from "../../utils/canvasGeometry";
+import { PAGE_CANVAS } from "../../utils/canvas/canvasGeometry";
 import { getTextLength } from "../../utils/text";
 import PhotoPlaceholder from "../Stamp/PhotoPlaceholder";
 import StampFace from "../Stamp/StampFace";

@@ -6,18 +6,18 @@ import FileXIcon from "lucide-react-native/icons/file-x";
 import PlusIcon from "lucide-react-native/icons/plus";
 import PrinterIcon from "lucide-react-native/icons/printer";
 import ShareIcon from "lucide-react-native/icons/share";
+import { useNamedRecordActions } from "../../hooks/browse/useNamedRecordActions";
+import { useScrapbookPages } from "../../hooks/canvas/useScrapbookPages";
+import { usePictureSharing } from "../../hooks/sharing/usePictureSharing";
+import { usePrinting } from "../../hooks/sharing/usePrinting";
 import { useActionMenu } from "../../hooks/useActionMenu";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
-import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
-import { usePictureSharing } from "../../hooks/usePictureSharing";
-import { usePrinting } from "../../hooks/usePrinting";
-import { useScrapbookPages } from "../../hooks/useScrapbookPages";
-import { navigateBack } from "../../utils/navigation";
 import ActionButton from "../common/ActionButton";
 import EmptyState from "../common/EmptyState";
 import IconAction from "../common/IconAction";
 import Screen from "../common/Screen";
 import BarHeader from "../Header/BarHeader";
+import { navigateBack } from "../Shell/navigation";
 import PageEditor from "./PageEditor";
 
 export default function OpenScrapbook({ scrapbook: { id, title, pageIds } }) {

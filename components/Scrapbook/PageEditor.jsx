@@ -14,10 +14,10 @@ import {
   listPageElements
 } from "../../db/pages";
 import { getSignatureStrokes } from "../../db/signature";
-import { CAPTION_PROMPT, useCanvasEditor } from "../../hooks/useCanvasEditor";
+import { useStampPicker } from "../../hooks/browse/useStampPicker";
+import { CAPTION_PROMPT, useCanvasEditor } from "../../hooks/canvas/useCanvasEditor";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
-import { useStampPicker } from "../../hooks/useStampPicker";
-import { PAGE_CANVAS, PAGE_STAMP_RATIO } from "../../utils/canvasGeometry";
+import { PAGE_CANVAS, PAGE_STAMP_RATIO } from "../../utils/canvas/canvasGeometry";
 import CanvasHint from "../Canvas/CanvasHint";
 import CanvasStage from "../Canvas/CanvasStage";
 import CanvasToolbar from "../Canvas/CanvasToolbar";

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import DraggableFlatList, { ScaleDecorator } from "react-native-draggable-flatlist";
 import { GUTTERS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
-import { PAGE_CANVAS } from "../../utils/canvasGeometry";
-import { playDragStartHaptic } from "../../utils/haptics";
+import { playDragStartHaptic } from "../../services/haptics";
+import { PAGE_CANVAS } from "../../utils/canvas/canvasGeometry";
 import Touchable from "../common/Touchable";
 import PageThumbnail, { THUMBNAIL_CELL_WIDTH, THUMBNAIL_WIDTH } from "./PageThumbnail";
 

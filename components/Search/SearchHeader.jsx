@@ -1,9 +1,9 @@
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import { StyleSheet } from "react-native";
-import { navigateBack } from "../../utils/navigation";
 import IconAction from "../common/IconAction";
 import SearchField from "../common/SearchField";
 import HeaderFrame from "../Header/HeaderFrame";
+import { navigateBack } from "../Shell/navigation";
 
 export default function SearchHeader({ text, onChangeText }) {
   return (

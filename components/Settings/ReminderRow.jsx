@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useReminder } from "../../contexts/ReminderContext";
-import { useReminderTimeLabel } from "../../hooks/useReminderTimeLabel";
+import { useReminderTimeLabel } from "../../hooks/reminder/useReminderTimeLabel";
 import SettingsRow from "./SettingsRow";
 
 export default function ReminderRow() {

@@ -4,8 +4,8 @@ import { DialogProvider } from "../../contexts/DialogContext";
 import { EntitlementProvider } from "../../contexts/EntitlementContext";
 import { ReminderProvider } from "../../contexts/ReminderContext";
 import { SyncProvider } from "../../contexts/SyncContext";
-import KeepsakeHost from "../Keepsakes/KeepsakeHost";
 import AppLockGate from "../Lock/AppLockGate";
+import FileSharingHost from "../Sharing/FileSharingHost";
 import StampViewerHost from "../Viewer/StampViewerHost";
 
 /** Mounts everything that belongs to one account; signing out unmounts it. */
@@ -18,9 +18,9 @@ export default function AccountProviders({ userId, children }) {
             <SyncProvider>
               <EntitlementProvider>
                 <DialogProvider>
-                  <KeepsakeHost>
+                  <FileSharingHost>
                     <StampViewerHost>{children}</StampViewerHost>
-                  </KeepsakeHost>
+                  </FileSharingHost>
                 </DialogProvider>
               </EntitlementProvider>
             </SyncProvider>

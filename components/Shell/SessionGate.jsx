@@ -1,5 +1,5 @@
 import { useSession } from "../../contexts/SessionContext";
-import { useReminderLifecycle } from "../../hooks/useReminderLifecycle";
+import { useReminderLifecycle } from "../../hooks/reminder/useReminderLifecycle";
 import AccountProviders from "./AccountProviders";
 import AppNavigator from "./AppNavigator";
 

@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native";
 import { describeSyncStatus, PHASE_LABELS } from "../../utils/syncLabels";
 import AppText from "../common/AppText";
 import IllustratedCard from "../common/IllustratedCard";
-import TransferProgress from "./TransferProgress";
+import SyncProgressBar from "./SyncProgressBar";
 
 const PHASE_ICONS = {
   upToDate: CloudCheckIcon,
@@ -27,7 +27,7 @@ export default function SyncSummaryCard({ status }) {
         {describeSyncStatus(status)}
       </AppText>
       {phase === "syncing" && remainingCount > 0 && (
-        <TransferProgress remainingCount={remainingCount} />
+        <SyncProgressBar remainingCount={remainingCount} />
       )}
     </IllustratedCard>
   );

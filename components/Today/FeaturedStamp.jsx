@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
-import { useStampDownMotion } from "../../hooks/useStampDownMotion";
+import { useStampDownMotion } from "../../hooks/motion/useStampDownMotion";
 import { POSTMARK_CENTER_RATIO } from "../../utils/stampGeometry";
 import { describeStamp } from "../../utils/stampLabels";
 import Touchable from "../common/Touchable";

@@ -3,8 +3,8 @@ import PencilIcon from "lucide-react-native/icons/pencil";
 import PinIcon from "lucide-react-native/icons/pin";
 import ShareIcon from "lucide-react-native/icons/share";
 import Trash2Icon from "lucide-react-native/icons/trash-2";
-import { usePictureSharing } from "../../hooks/usePictureSharing";
-import { useStampDeletion } from "../../hooks/useStampDeletion";
+import { useStampDeletion } from "../../hooks/browse/useStampDeletion";
+import { usePictureSharing } from "../../hooks/sharing/usePictureSharing";
 import { useWriteGuard } from "../../hooks/useWriteGuard";
 import Toolbar from "../common/Toolbar";
 

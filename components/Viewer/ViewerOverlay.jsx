@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTERS } from "../../constants/theme";
-import { useFlipMotion } from "../../hooks/useFlipMotion";
+import { useFlipMotion } from "../../hooks/motion/useFlipMotion";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useTheme } from "../../hooks/useTheme";
 import IconAction from "../common/IconAction";

@@ -6,14 +6,13 @@ import ShuffleIcon from "lucide-react-native/icons/shuffle";
 import { StyleSheet } from "react-native";
 import { useDatabase } from "../../contexts/DatabaseContext";
 import { addStampsToWall, scatterWall } from "../../db/walls";
-import { useCanvasEditor } from "../../hooks/useCanvasEditor";
+import { useNamedRecordActions } from "../../hooks/browse/useNamedRecordActions";
+import { useStampPicker } from "../../hooks/browse/useStampPicker";
+import { useCanvasEditor } from "../../hooks/canvas/useCanvasEditor";
+import { useUndoHistory } from "../../hooks/canvas/useUndoHistory";
+import { usePictureSharing } from "../../hooks/sharing/usePictureSharing";
 import { useDisabledBackSwipe } from "../../hooks/useDisabledBackSwipe";
-import { useNamedRecordActions } from "../../hooks/useNamedRecordActions";
-import { usePictureSharing } from "../../hooks/usePictureSharing";
-import { useStampPicker } from "../../hooks/useStampPicker";
-import { useUndoHistory } from "../../hooks/useUndoHistory";
-import { calculateWallStampRatio, WALL_CANVAS } from "../../utils/canvasGeometry";
-import { navigateBack } from "../../utils/navigation";
+import { calculateWallStampRatio, WALL_CANVAS } from "../../utils/canvas/canvasGeometry";
 import CanvasHint from "../Canvas/CanvasHint";
 import CanvasStage from "../Canvas/CanvasStage";
 import CanvasToolbar from "../Canvas/CanvasToolbar";
@@ -22,6 +21,7 @@ import WallSurface from "../Canvas/WallSurface";
 import IconAction from "../common/IconAction";
 import Screen from "../common/Screen";
 import BarHeader from "../Header/BarHeader";
+import { navigateBack } from "../Shell/navigation";
 
 export default function WallBoard({ wall: { id, name, items } }) {
   const database = useDatabase();

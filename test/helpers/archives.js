@@ -7,7 +7,7 @@ import { createScrapbook } from "../../db/scrapbooks";
 import { saveSignature } from "../../db/signature";
 import { addStampsToWall, createWall } from "../../db/walls";
 import { buildPhotoPaths } from "../../utils/photoPaths";
-import { openBytes } from "../services/testKeepsakes";
+import { openBytes } from "../services/testFileServices";
 import { addTestStamp, createTestDiary } from "./diary";
 
 // The signature of a ZIP data descriptor, which a reader must not mistake for an entry's end.

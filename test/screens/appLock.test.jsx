@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { createAccountStorage } from "../../utils/accountStorage";
+import { createAccountStorage } from "../../db/accountStorage";
 import { createTestDiary } from "../helpers/diary";
 import { pressControl, relaunchApp, renderApp } from "../helpers/renderApp";
 

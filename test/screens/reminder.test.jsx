@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { createAccountStorage } from "../../utils/accountStorage";
+import { createAccountStorage } from "../../db/accountStorage";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { pickDateTime } from "../helpers/pickDateTime";
 import { pressControl, renderApp } from "../helpers/renderApp";

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addPage, addTextToPage, listPageElements, listPageIds } from "../../db/pages";
 import { createScrapbook } from "../../db/scrapbooks";
 import { saveSignature } from "../../db/signature";
-import { PAGE_CANVAS } from "../../utils/canvasGeometry";
+import { PAGE_CANVAS } from "../../utils/canvas/canvasGeometry";
 import { chooseMenuAction } from "../helpers/actionMenu";
 import {
   dragElement,

@@ -1,6 +1,6 @@
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
-import OffscreenPicture from "../../components/Keepsakes/OffscreenPicture";
+import OffscreenPicture from "../../components/Sharing/OffscreenPicture";
 import { chooseMenuAction } from "../helpers/actionMenu";
 import { createFullDiary } from "../helpers/archives";
 import { addTestDevice } from "../helpers/diary";

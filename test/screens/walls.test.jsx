@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { updateElement } from "../../db/canvasElements";
 import { addStampsToWall, createWall, listWallItems } from "../../db/walls";
-import { WALL_CANVAS } from "../../utils/canvasGeometry";
+import { WALL_CANVAS } from "../../utils/canvas/canvasGeometry";
 import { chooseMenuAction } from "../helpers/actionMenu";
 import {
   dragElement,

@@ -11,7 +11,7 @@ import {
 } from "./memoryStorage";
 import { createTestBiometrics } from "./testBiometrics";
 import TestDateTimePicker from "./TestDateTimePicker";
-import { createKeepsakeServices } from "./testKeepsakes";
+import { createTestFileServices } from "./testFileServices";
 import { createTestLocation } from "./testLocation";
 import { createTestNotifications } from "./testNotifications";
 import { createTestImageManipulator, createTestPhotoPicker } from "./testPhotos";
@@ -27,7 +27,7 @@ export async function createTestServices(sharedServer) {
   const server = sharedServer ?? createMemoryServer(clock);
   return {
     ...createTransportServices(server, photoStorage),
-    ...createKeepsakeServices(photoStorage),
+    ...createTestFileServices(photoStorage),
     appState: createTestState("active"),
     appSwitcher: { setPreviewHidden: jest.fn() },
     billing,

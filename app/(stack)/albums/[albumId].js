@@ -11,11 +11,11 @@ import IconAction from "../../../components/common/IconAction";
 import LoadingState from "../../../components/common/LoadingState";
 import Screen from "../../../components/common/Screen";
 import BarHeader from "../../../components/Header/BarHeader";
+import { navigateBack } from "../../../components/Shell/navigation";
 import { getAlbum } from "../../../db/albums";
+import { useNamedRecordActions } from "../../../hooks/browse/useNamedRecordActions";
+import { useStampSelection } from "../../../hooks/browse/useStampSelection";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
-import { useNamedRecordActions } from "../../../hooks/useNamedRecordActions";
-import { useStampSelection } from "../../../hooks/useStampSelection";
-import { navigateBack } from "../../../utils/navigation";
 
 function openCollection() {
   router.dismissTo("/collection");

@@ -8,8 +8,8 @@ import Screen from "../../../components/common/Screen";
 import BarHeader from "../../../components/Header/BarHeader";
 import EmptyListState from "../../../components/Sync/EmptyListState";
 import { listAlbums } from "../../../db/albums";
+import { useNamedRecordActions } from "../../../hooks/browse/useNamedRecordActions";
 import { useLiveQuery } from "../../../hooks/useLiveQuery";
-import { useNamedRecordActions } from "../../../hooks/useNamedRecordActions";
 
 export default function AlbumsScreen() {
   const albums = useLiveQuery(listAlbums);

@@ -11,8 +11,8 @@ import WallCard, { MIN_WALL_CARD_WIDTH } from "../../../../components/Wall/WallC
 import { useDatabase } from "../../../../contexts/DatabaseContext";
 import { listStampPlacements } from "../../../../db/placements";
 import { listWalls, putStampOnWall } from "../../../../db/walls";
+import { useNamedRecordActions } from "../../../../hooks/browse/useNamedRecordActions";
 import { useLiveQuery } from "../../../../hooks/useLiveQuery";
-import { useNamedRecordActions } from "../../../../hooks/useNamedRecordActions";
 import { useWriteGuard } from "../../../../hooks/useWriteGuard";
 
 export default function PutOnWallScreen() {

@@ -1,0 +1,80 @@
+import { millisecondsInMinute } from "date-fns/constants";
+import { createStore } from "../utils/store";
+
+// The diary locks even for an external task, such as the camera, that runs longer than this.
+const MAX_EXTERNAL_TASK_MS = 10 * millisecondsInMinute;
+
+/**
+ * Decides when the diary is locked. The state is { isEnabled, isLocked, isObscured }; `isObscured`
+ * is true while iOS may be showing the app in the app switcher.
+ */
+export function createAppLockStore({ biometrics, clock }, isEnabled) {
+  const { getState, setState, subscribe } = createStore({
+    isEnabled,
+    isLocked: isEnabled,
+    isObscured: false
+  });
+  let externalTaskCount = 0;
+  let backgroundPeriod = null;
+
+  function updateState(changes) {
+    setState({ ...getState(), ...changes });
+  }
+
+  async function runWithoutLocking(task) {
+    externalTaskCount += 1;
+    try {
+      return await task();
+    } finally {
+      externalTaskCount -= 1;
+    }
+  }
+
+  async function authenticateOwner() {
+    // Only the owner can remove the phone's passcode, and without one no prompt can succeed.
+    const hasPasscode = (await biometrics.getMethod()) !== null;
+    return !hasPasscode || runWithoutLocking(() => biometrics.authenticate("Unlock your diary"));
+  }
+
+  async function unlockDiary() {
+    if (await authenticateOwner()) {
+      updateState({ isLocked: false });
+    }
+  }
+
+  function handleForeground() {
+    const mustLock =
+      backgroundPeriod !== null &&
+      (!backgroundPeriod.isExternalTask ||
+        clock.now() - backgroundPeriod.startedAt > MAX_EXTERNAL_TASK_MS);
+    backgroundPeriod = null;
+    updateState({ isObscured: false, isLocked: getState().isLocked || mustLock });
+    if (mustLock) {
+      unlockDiary();
+    }
+  }
+
+  return {
+    getState,
+    subscribe,
+    authenticateOwner,
+    runWithoutLocking,
+    unlockDiary,
+    setEnabled: (isNowEnabled) => updateState({ isEnabled: isNowEnabled, isObscured: false }),
+
+    handleAppState(status) {
+      if (!getState().isEnabled) {
+        return;
+      }
+      if (status === "inactive") {
+        updateState({ isObscured: true });
+      } else if (status === "background") {
+        // Android reports the camera, picker and share sheet as going to the background.
+        backgroundPeriod = { startedAt: clock.now(), isExternalTask: externalTaskCount > 0 };
+        updateState({ isLocked: getState().isLocked || !backgroundPeriod.isExternalTask });
+      } else if (status === "active") {
+        handleForeground();
+      }
+    }
+  };
+}

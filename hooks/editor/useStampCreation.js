@@ -1,0 +1,100 @@
+import { router } from "expo-router";
+import CameraIcon from "lucide-react-native/icons/camera";
+import ImageIcon from "lucide-react-native/icons/image";
+import { useEffect, useRef } from "react";
+import { registerDraft } from "../../components/Editor/stampDrafts";
+import { useAppLock } from "../../contexts/AppLockContext";
+import { useServices } from "../../contexts/ServicesContext";
+import { useSession } from "../../contexts/SessionContext";
+import { useToast } from "../../contexts/ToastContext";
+import { formatDayDate } from "../../utils/dates";
+import { useActionMenu } from "../useActionMenu";
+import { usePermissionExplanation } from "../usePermissionExplanation";
+import { useWriteGuard } from "../useWriteGuard";
+import { useAdditionalStampConfirmation } from "./useAdditionalStampConfirmation";
+
+// Android can end the process while the camera is open, so the intended day is stored.
+const PENDING_DAY_KEY = "pendingPhotoDayDate";
+
+const PICKER_ERROR_MESSAGES = {
+  camera: "We couldn’t get a photo from the camera. Try again, or pick one from your library.",
+  library: "We couldn’t get that photo. If it’s stored in the cloud, check your connection."
+};
+
+function openEditor(photo, dayDate) {
+  router.push({ pathname: "/punch-out", params: { draftId: registerDraft({ photo, dayDate }) } });
+}
+
+/**
+ * Returns `makeStamp({ dayDate, source })`, which picks a photo and opens the editor. `source` is
+ * "camera" or "library"; without it, a menu offers both.
+ */
+export function useStampCreation() {
+  const { photoPicker } = useServices();
+  const { accountStorage } = useSession();
+  const { runWithoutLocking } = useAppLock();
+  const guardWrite = useWriteGuard();
+  const showToast = useToast();
+  const showActionMenu = useActionMenu();
+  const explainDeniedPermission = usePermissionExplanation();
+  const confirmAdditionalStamp = useAdditionalStampConfirmation();
+  const isPickingRef = useRef(false);
+
+  async function pickPhoto(dayDate, source) {
+    if (source === "camera" && !(await runWithoutLocking(photoPicker.requestCameraPermission))) {
+      await explainDeniedPermission("camera");
+      return;
+    }
+    await accountStorage.setValue(PENDING_DAY_KEY, dayDate);
+    const photo = await runWithoutLocking(() => photoPicker.pickPhoto(source));
+    if (photo) {
+      openEditor(photo, dayDate);
+    }
+  }
+
+  async function openPicker(dayDate, source) {
+    if (isPickingRef.current) {
+      return;
+    }
+    isPickingRef.current = true;
+    await pickPhoto(dayDate, source).catch(() => showToast(PICKER_ERROR_MESSAGES[source]));
+    isPickingRef.current = false;
+  }
+
+  return function makeStamp({ dayDate, source }) {
+    return guardWrite(async () => {
+      if (!(await confirmAdditionalStamp(dayDate))) {
+        return;
+      }
+      if (source) {
+        await openPicker(dayDate, source);
+        return;
+      }
+      showActionMenu({
+        title: `Add a stamp for ${formatDayDate(dayDate, "d MMMM")}`,
+        actions: [
+          { label: "Camera", icon: CameraIcon, onPress: () => openPicker(dayDate, "camera") },
+          { label: "Library", icon: ImageIcon, onPress: () => openPicker(dayDate, "library") }
+        ]
+      });
+    });
+  };
+}
+
+/** Opens the editor for a photo that was picked while Android had ended the process. */
+export function usePendingPhotoRecovery() {
+  const { photoPicker } = useServices();
+  const { accountStorage } = useSession();
+  const showToast = useToast();
+
+  useEffect(() => {
+    async function recoverPhoto() {
+      const photo = await photoPicker.getPendingPhoto();
+      const dayDate = photo && (await accountStorage.getValue(PENDING_DAY_KEY));
+      if (dayDate) {
+        openEditor(photo, dayDate);
+      }
+    }
+    recoverPhoto().catch(() => showToast(PICKER_ERROR_MESSAGES.camera));
+  }, [accountStorage, photoPicker, showToast]);
+}
