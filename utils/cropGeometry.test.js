@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { calculateCropPixels, clampCrop, INITIAL_CROP, panCrop, zoomCrop } from "./cropGeometry";
 
 const PHOTO_SIZE = { width: 4000, height: 3000 };
