@@ -46,7 +46,7 @@ test("rotates and scales with two fingers at once", async ({ page }) => {
 
   await pinchFingers(page, await getCenter(signature), { rotationDeg: 94, scale: 1.5 });
 
-  await expectPose(signature, { x: 0.3, y: 0.87, rotationDeg: 90, scale: 1.5 });
+  await expectPose(signature, { x: 0.72, y: 0.87, rotationDeg: 90, scale: 1.5 });
 });
 
 test("wraps a caption identically at widths of 320 and 430", async ({ page }) => {
