@@ -2,6 +2,7 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { RECENTLY_DELETED_DAYS } from "../../constants/limits";
 import { addDaysToDayDate, parseDayDate, toDayDate } from "../../utils/dates";
+import { buildFlourishStrokes, normalizeStrokes } from "../../utils/signatureStrokes";
 import {
   ALBUM_NAMES,
   CROP_RECTS,
@@ -11,7 +12,6 @@ import {
   TRAVEL_CITIES,
   WALL_LAYOUTS
 } from "./seedContent";
-import { generateSignatureStrokes } from "./seedSignature";
 
 /** Slightly more than a year, so that On this day has a stamp. */
 export const DEFAULT_STAMP_COUNT = 400;
@@ -152,7 +152,7 @@ export function generateSeedRecords({
   if (hasCanvases) {
     addCanvasRecords(addRecord, buildCreatedAt, stampCount);
   }
-  const data = { strokes: generateSignatureStrokes() };
+  const data = { strokes: normalizeStrokes(buildFlourishStrokes()) };
   const signature = { type: "signature", id: userId, updatedAt: now, deletedAt: null, data };
   return [...Object.values(recordsByType).flat(), signature];
 }
