@@ -67,7 +67,7 @@ test("ignores an entitlement that was requested before a purchase", async () => 
   expect(store.getState().entitlement.status).toBe("trial");
 });
 
-test("learns of a purchase whose response was lost", async () => {
+test("detects a purchase whose response was lost", async () => {
   const dependencies = createDependencies("none");
   const store = await launchStore(dependencies);
   dependencies.billing.purchase = async () => {

@@ -34,7 +34,7 @@ test("keeps the photos of Recently deleted in their own directory", async () => 
   expect(paths).toContain("photos/recently-deleted/2027-03-14.jpg");
 });
 
-test("holds no trace of a purged stamp", async () => {
+test("omits a purged stamp", async () => {
   await deleteStamps(diary.database, [diary.stampIds[0]]);
   await purgeStamps(diary.database, [diary.stampIds[0]]);
 

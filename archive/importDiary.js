@@ -74,7 +74,7 @@ async function storePhoto(services, file, entry, { photoLocalUri, thumbnailLocal
 
 /**
  * Merges the archive `file`, which is { size, readBytes(offset, length) }, into the diary.
- * `confirmRestore(stampCount)` resolves to whether to bring back the stamps deleted since the
+ * `confirmRestore(stampCount)` resolves to whether to restore the stamps deleted since the
  * export. Resolves to the summary of `mergeRecords`. A failure leaves the diary unchanged.
  */
 export async function importDiary(services, database, file, options) {

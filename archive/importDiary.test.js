@@ -193,12 +193,12 @@ describe("stamps deleted since the export", () => {
     await deleteStamps(source.database, [stampId]);
   });
 
-  test("are counted in the question", async () => {
-    const askUser = jest.fn(async () => false);
+  test("are counted for the confirmation", async () => {
+    const requestConfirmation = jest.fn(async () => false);
 
-    await importArchive(source, archive, { confirmRestore: askUser });
+    await importArchive(source, archive, { confirmRestore: requestConfirmation });
 
-    expect(askUser).toHaveBeenCalledWith(1);
+    expect(requestConfirmation).toHaveBeenCalledWith(1);
   });
 
   test("stay deleted if the user declines", async () => {
@@ -207,7 +207,7 @@ describe("stamps deleted since the export", () => {
     expect(await getStamp(source.database, stampId)).toBeNull();
   });
 
-  test("come back with an updatedAt that beats the deletion", async () => {
+  test("are restored  with an updatedAt that beats the deletion", async () => {
     const getUpdatedAt = async () =>
       (await source.database.getRow("SELECT * FROM stamps WHERE id = ?", [stampId])).updated_at;
     const deletionTime = await getUpdatedAt();
@@ -217,19 +217,19 @@ describe("stamps deleted since the export", () => {
     expect(await getUpdatedAt()).toBeGreaterThan(deletionTime);
   });
 
-  test("come back with their latest caption", async () => {
+  test("are restored  with their latest caption", async () => {
     await importArchive(source, archive, { confirmRestore });
 
     expect((await getStamp(source.database, stampId)).caption).toBe("Edited later");
   });
 
-  test("come back on their walls", async () => {
+  test("are restored  on their walls", async () => {
     await importArchive(source, archive, { confirmRestore });
 
     expect(await listWallItems(source.database, source.wallId)).toHaveLength(2);
   });
 
-  test("come back with their photo after a purge", async () => {
+  test("are restored  with their photo after a purge", async () => {
     const photo = await readPhoto(source, stampId);
     await purgeStamps(source.database, [stampId]);
     await source.services.photoStorage.deleteFile(getPhotoPath(source, stampId));

@@ -1,6 +1,7 @@
 // Writes and reads diary.json; docs/archive-format.md describes it.
 import { z } from "zod";
 import { isRecordNewer } from "../db/recordConflicts";
+import { formatRecordKey } from "../db/recordRows";
 import { convertRecordToWire, parseWireRecord } from "../db/wireRecords";
 import { ArchiveError, throwIfCancelled } from "./archiveError";
 
@@ -110,7 +111,7 @@ export async function parseManifest(bytes, signal) {
   await forEachBatch(manifest.records, signal, (batch, start) => {
     batch.forEach((recordJson, offset) => {
       const record = parseRecord(recordJson, start + offset);
-      const key = record.type === "signature" ? record.type : `${record.type}/${record.id}`;
+      const key = record.type === "signature" ? record.type : formatRecordKey(record);
       if (isRecordNewer(record, recordsByKey.get(key))) {
         recordsByKey.set(key, record);
       }

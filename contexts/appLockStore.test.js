@@ -18,7 +18,7 @@ async function createUnlockedStore() {
 }
 
 /** Follows Android's order: the camera's result arrives before the app is active again. */
-async function visitCamera(store, durationMs) {
+async function runCameraTask(store, durationMs) {
   await store.runWithoutLocking(async () => {
     store.handleAppState("background");
     clock.advanceTime(durationMs);
@@ -72,7 +72,7 @@ test("covers the diary without locking it while the app is inactive", async () =
 test("stays unlocked after ten minutes in the camera", async () => {
   const store = await createUnlockedStore();
 
-  await visitCamera(store, 600_000);
+  await runCameraTask(store, 600_000);
 
   expect(store.getState().isLocked).toBe(false);
 });
@@ -80,7 +80,7 @@ test("stays unlocked after ten minutes in the camera", async () => {
 test("locks after more than ten minutes in the camera", async () => {
   const store = await createUnlockedStore();
 
-  await visitCamera(store, 600_001);
+  await runCameraTask(store, 600_001);
 
   expect(store.getState().isLocked).toBe(true);
 });

@@ -89,6 +89,28 @@ test("does not notify a listener that has unsubscribed", async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+describe("two pauses of notifications", () => {
+  let listener;
+  let resumeFunctions;
+  beforeEach(async () => {
+    ({ listener } = subscribeListener());
+    resumeFunctions = [database.pauseNotifications(), database.pauseNotifications()];
+    await createAlbum(database, "Walks");
+  });
+
+  test("defer a notification while one remains", () => {
+    resumeFunctions[0]();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test("deliver the deferred notification when both have ended", () => {
+    resumeFunctions.forEach((resumeNotifications) => resumeNotifications());
+
+    expect(listener.mock.calls).toEqual([[{ tableNames: new Set(["albums"]), origin: "local" }]]);
+  });
+});
+
 test("finishes queued writes before it closes", async () => {
   createAlbum(database, "Walks");
 

@@ -3,7 +3,7 @@
 import { buildPhotoPaths } from "../utils/photoPaths";
 import { calculateUpdatedAt } from "./localWrites";
 import { isRecordNewer } from "./recordConflicts";
-import { convertRowToRecord, listRecordsByColumn, upsertRecords } from "./recordRows";
+import { listAllRecords, listRecordsByColumn, upsertRecords } from "./recordRows";
 import { RECORD_TYPES } from "./recordTypes";
 import { listStampFiles, setFilePaths } from "./syncPhotos";
 
@@ -11,12 +11,7 @@ const PLACEMENT_TYPES = ["wallItem", "pageElement"];
 
 /** Returns the live records and the stamps in Recently deleted. */
 export async function listDiaryRecords(reader) {
-  const recordLists = [];
-  for (const [type, { table }] of Object.entries(RECORD_TYPES)) {
-    const rows = await reader.listRows(`SELECT * FROM ${table}`);
-    recordLists.push(rows.map((row) => convertRowToRecord(type, row)));
-  }
-  return recordLists.flat().filter((record) => record.data !== null);
+  return (await listAllRecords(reader)).filter((record) => record.data !== null);
 }
 
 /**
@@ -122,7 +117,7 @@ async function attachStoredPhotos(transaction, userId, photoStorage, records) {
  * Calls `storePhotos(stampId, paths, { completedCount, totalCount })` for each stamp that lacks its
  * photo; it writes the files that it has to `paths`. Then commits all rows in one transaction. If
  * anything throws, the new files are deleted and the diary is unchanged. `restoredStampIds` names
- * the stamps of `listStampIdsDeletedSince` to bring back, with their wall and page placements.
+ * the stamps of `listStampIdsDeletedSince` to restore, with their wall and page placements.
  * Resolves to { addedStampCount, changedRecordCount, addedPhotoCount, missingPhotoCount }.
  */
 export async function mergeRecords(

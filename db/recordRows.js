@@ -4,6 +4,11 @@ import { RECORD_TYPES } from "./recordTypes";
 
 const ROWS_PER_STATEMENT = 500;
 
+/** An id is unique only within its type. */
+export function formatRecordKey({ type, id }) {
+  return `${type}/${id}`;
+}
+
 export function convertRowToRecord(type, row) {
   const { columns, jsonFields = [] } = RECORD_TYPES[type];
   const entries = Object.entries(columns).map(([field, column]) => [
@@ -43,6 +48,16 @@ export function listRowsByColumn(reader, type, column, values) {
 export async function listRecordsByColumn(reader, type, column, values) {
   const rows = await listRowsByColumn(reader, type, column, values);
   return rows.map((row) => convertRowToRecord(type, row));
+}
+
+/** Returns every stored record, tombstones included. */
+export async function listAllRecords(reader) {
+  const recordLists = [];
+  for (const [type, { table }] of Object.entries(RECORD_TYPES)) {
+    const rows = await reader.listRows(`SELECT * FROM ${table}`);
+    recordLists.push(rows.map((row) => convertRowToRecord(type, row)));
+  }
+  return recordLists.flat();
 }
 
 /** Inserts or replaces `records` of one type as they are. A stamp keeps its photo columns. */

@@ -1,7 +1,7 @@
 import { addTestStamp, createTestDiary } from "../test/helpers/diary";
+import { getLocalRecord } from "../test/helpers/sync";
 import { createAlbum, deleteAlbum } from "./albums";
 import { saveRecord } from "./localWrites";
-import { listRecordsByColumn } from "./recordRows";
 import { getStamp, listRecentlyDeletedStamps, listStampsByMonth } from "./stampQueries";
 import { createStamp, deleteStamps, purgeStamps, restoreStamps, updateStamps } from "./stamps";
 
@@ -12,11 +12,6 @@ beforeEach(async () => {
   diary = await createTestDiary();
   database = diary.database;
 });
-
-async function getRecord(type, id) {
-  const [record] = await listRecordsByColumn(database, type, "id", [id]);
-  return record;
-}
 
 async function listNumbers(month, albumId) {
   const stamps = await listStampsByMonth(database, month, albumId);
@@ -85,23 +80,23 @@ test("keeps a stamp's number under an album filter", async () => {
 
 test("advances updatedAt when the clock is behind the previous version", async () => {
   const stampId = await addTestStamp(diary);
-  const { updatedAt } = await getRecord("stamp", stampId);
+  const { updatedAt } = await getLocalRecord(diary, "stamp", stampId);
   diary.services.clock.advanceTime(-3_600_000);
 
   await updateStamps(database, [stampId], { caption: "edited" });
 
-  expect(await getRecord("stamp", stampId)).toMatchObject({ updatedAt: updatedAt + 2 });
+  expect(await getLocalRecord(diary, "stamp", stampId)).toMatchObject({ updatedAt: updatedAt + 2 });
 });
 
 test("detaches stamps from a deleted album 1 ms after their previous version", async () => {
   const albumId = await createAlbum(database, "Walks");
   const stampId = await addTestStamp(diary, { albumId });
-  const { updatedAt } = await getRecord("stamp", stampId);
+  const { updatedAt } = await getLocalRecord(diary, "stamp", stampId);
   diary.services.clock.advanceTime(60_000);
 
   await deleteAlbum(database, albumId);
 
-  expect(await getRecord("stamp", stampId)).toMatchObject({
+  expect(await getLocalRecord(diary, "stamp", stampId)).toMatchObject({
     updatedAt: updatedAt + 1,
     data: { albumId: null }
   });
@@ -113,7 +108,7 @@ test("tombstones the wall items of a deleted stamp", async () => {
 
   await deleteStamps(database, [stampId]);
 
-  expect(await getRecord("wallItem", wallItemId)).toMatchObject({ data: null });
+  expect(await getLocalRecord(diary, "wallItem", wallItemId)).toMatchObject({ data: null });
 });
 
 test("restores a deleted stamp with its caption", async () => {
@@ -132,7 +127,7 @@ test("does not restore a placement that arrived after the deletion", async () =>
 
   await restoreStamps(database, [stampId]);
 
-  expect(await getRecord("wallItem", wallItemId)).toMatchObject({ data: null });
+  expect(await getLocalRecord(diary, "wallItem", wallItemId)).toMatchObject({ data: null });
 });
 
 test("removes a purged stamp from Recently deleted", async () => {

@@ -9,7 +9,7 @@ import {
 
 const getSelectedTab = (page) => page.getByRole("tab", { selected: true });
 
-test("a newcomer signs in, draws a mark, starts the trial and keeps it after a restart", async ({
+test("a new user signs in, draws a mark, starts the trial and keeps it after a restart", async ({
   page,
   openApp,
   server

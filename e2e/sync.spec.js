@@ -18,7 +18,8 @@ async function openSyncScreen(page) {
 
 function expectLoadedPhoto(stampCell) {
   const images = stampCell.locator("img");
-  const listWidths = () => images.evaluateAll((elements) => elements.map((e) => e.naturalWidth));
+  const listWidths = () =>
+    images.evaluateAll((elements) => elements.map((image) => image.naturalWidth));
   return expect.poll(listWidths).toContain(400);
 }
 

@@ -9,7 +9,9 @@ import { getLargestPhotoPath, resolveLocalPhoto } from "./localPhotos";
 export async function loadPhotoDataUrls(services, requests, signal) {
   const dataUrls = new Map();
   // A stamp that appears twice is rendered once, at the larger size.
-  for (const { stamp, sidePx } of [...requests].sort((a, b) => b.sidePx - a.sidePx)) {
+  for (const { stamp, sidePx } of [...requests].sort(
+    (first, second) => second.sidePx - first.sidePx
+  )) {
     const path = getLargestPhotoPath(await resolveLocalPhoto(services.photoStorage, stamp));
     if (path !== null && !dataUrls.has(stamp.id) && !signal?.aborted) {
       const bytes = await renderScaledJpeg(services, path, sidePx);

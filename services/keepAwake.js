@@ -8,7 +8,7 @@ export async function runWhileAwake(task) {
   try {
     return await task();
   } finally {
-    // Android rejects if the activity is gone, and the screen's flag has gone with it.
+    // Android rejects if the activity has been destroyed, which also clears the flag.
     deactivateKeepAwake(TAG).catch(() => {});
   }
 }

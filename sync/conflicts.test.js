@@ -79,7 +79,7 @@ describe("the latest updatedAt", () => {
 });
 
 describe("a tie", () => {
-  test("goes to the server's copy", async () => {
+  test("resolves to the server's copy", async () => {
     await editCaption(phone, "Pushed first", -millisecondsInHour);
     await editCaption(tablet, "Pushed second", -millisecondsInHour);
 
@@ -89,7 +89,7 @@ describe("a tie", () => {
     expect(status).toMatchObject({ phase: "upToDate", pendingCount: 0 });
   });
 
-  test("goes to the server's purged copy", async () => {
+  test("resolves to the server's purged copy", async () => {
     await deleteStamps(phone.database, [stampId]);
     await syncTestDiary(phone);
 
@@ -99,7 +99,7 @@ describe("a tie", () => {
     expect(await listRecentlyDeletedStamps(phone.database)).toEqual([]);
   });
 
-  test("goes to the device's purged copy", async () => {
+  test("resolves to the device's purged copy", async () => {
     await deleteStamps(phone.database, [stampId]);
     await syncTestDiary(phone);
     const restoreBackup = getRecordStore(phone).createBackup();

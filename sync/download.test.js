@@ -10,11 +10,8 @@ import {
   syncTestDiary
 } from "../test/helpers/sync";
 import { BOTH_VARIANTS, createSyncedPair, flushPromises } from "../test/helpers/syncPair";
-import { buildErrorResponse } from "../test/helpers/syncRequests";
+import { buildErrorResponse, PHOTO_ROUTE, THUMBNAIL_ROUTE } from "../test/helpers/syncRequests";
 import { buildPhotoPaths } from "../utils/photoPaths";
-
-const PHOTO_ROUTE = "GET /media/{key}";
-const THUMBNAIL_ROUTE = "GET /media/{key}/thumbnail";
 
 let phone, tablet, requests, stampId;
 
@@ -23,7 +20,7 @@ beforeEach(async () => {
 });
 
 /** Syncs a stamp for each of `dayDates` from the phone, and returns their ids. */
-async function publishStamps(dayDates) {
+async function pushStampsFromPhone(dayDates) {
   const stampIds = [];
   for (const dayDate of dayDates) {
     stampIds.push(await addTestStamp(phone, { dayDate }));
@@ -38,7 +35,7 @@ function setMetered(isMetered) {
 
 describe("downloads", () => {
   test("fetch every thumbnail, newest first, before any photo", async () => {
-    const [middleId, newestId, oldestId] = await publishStamps([
+    const [middleId, newestId, oldestId] = await pushStampsFromPhone([
       "2026-05-01",
       "2027-01-01",
       "2020-01-01"
@@ -59,7 +56,7 @@ describe("downloads", () => {
   });
 
   test("of photos wait for an unmetered network", async () => {
-    const [newStampId] = await publishStamps(["2027-01-01"]);
+    const [newStampId] = await pushStampsFromPhone(["2027-01-01"]);
     setMetered(true);
     const { worker } = await startTestWorker(tablet);
     await worker.waitUntilIdle();
@@ -77,7 +74,7 @@ describe("downloads", () => {
   });
 
   test("fetch only the opened photo on a metered network", async () => {
-    const [openedId, closedId] = await publishStamps(["2027-01-01", "2027-01-02"]);
+    const [openedId, closedId] = await pushStampsFromPhone(["2027-01-01", "2027-01-02"]);
     setMetered(true);
     const { worker } = await startTestWorker(tablet);
     const cancelRequest = worker.requestPhoto(closedId);
@@ -91,7 +88,7 @@ describe("downloads", () => {
   });
 
   test("in progress delay neither an edit nor an opened photo", async () => {
-    const [newStampId] = await publishStamps(["2027-01-01"]);
+    const [newStampId] = await pushStampsFromPhone(["2027-01-01"]);
     const heldThumbnail = requests.holdResponse(THUMBNAIL_ROUTE);
     const { worker } = await startTestWorker(tablet);
     await heldThumbnail;
@@ -105,7 +102,7 @@ describe("downloads", () => {
   });
 
   test("are stored in a few transactions", async () => {
-    await publishStamps(Array(96).fill("2027-01-01"));
+    await pushStampsFromPhone(Array(96).fill("2027-01-01"));
     setMetered(true);
     const handleWrite = jest.fn();
     tablet.database.subscribe(handleWrite);
@@ -116,15 +113,15 @@ describe("downloads", () => {
     expect(handleWrite).toHaveBeenCalledTimes(3);
   });
 
-  test("go on past a file that the server lacks", async () => {
-    await publishStamps(Array(6).fill("2027-01-01"));
+  test("continue after a file that the server lacks", async () => {
+    await pushStampsFromPhone(Array(6).fill("2027-01-01"));
     requests.overrideResponse(THUMBNAIL_ROUTE, () => buildErrorResponse(404, "not_found"));
 
     expect(await syncTestDiary(tablet)).toMatchObject({ thumbnailCount: 1, downloadCount: 1 });
   });
 
   test("leave no path and no temporary file when storage is full", async () => {
-    const [newStampId] = await publishStamps(["2027-01-01"]);
+    const [newStampId] = await pushStampsFromPhone(["2027-01-01"]);
     const { photoStorage } = tablet.services;
     jest.spyOn(photoStorage, "importFile").mockRejectedValue(new Error("disk is full"));
 
@@ -135,8 +132,8 @@ describe("downloads", () => {
     expect(photoStorage.temporaryFiles.size).toBe(0);
   });
 
-  test("report that the device is short of space", async () => {
-    await publishStamps(["2027-01-01"]);
+  test("report that storage is full on the device", async () => {
+    await pushStampsFromPhone(["2027-01-01"]);
     const error = Object.assign(new Error("little space"), { code: "storage_full" });
     jest.spyOn(tablet.services.photoTransfer, "downloadFile").mockRejectedValue(error);
 
@@ -146,7 +143,7 @@ describe("downloads", () => {
     });
   });
 
-  test("replace a file that has gone missing", async () => {
+  test("replace a file that is missing", async () => {
     const { photoLocalUri } = buildPhotoPaths(phone.user.id, stampId);
     await phone.services.photoStorage.deleteFile(photoLocalUri);
     const { worker } = await startTestWorker(phone);
@@ -191,8 +188,8 @@ describe("the files of a deleted stamp", () => {
     expect(listStoredVariants(phone, stampId)).toEqual([]);
   });
 
-  test("do not come back with a download that ends after the purge", async () => {
-    const [newStampId] = await publishStamps(["2027-01-01"]);
+  test("are not recreated by a download that ends after the purge", async () => {
+    const [newStampId] = await pushStampsFromPhone(["2027-01-01"]);
     const heldThumbnail = requests.holdResponse(THUMBNAIL_ROUTE);
     const { worker } = await startTestWorker(tablet);
     const deliverThumbnail = await heldThumbnail;

@@ -13,8 +13,7 @@ import {
   syncTestDiary
 } from "../test/helpers/sync";
 import { BOTH_VARIANTS, createSyncedPair, flushPromises } from "../test/helpers/syncPair";
-
-const PULL_ROUTE = "GET /sync/records";
+import { PULL_ROUTE, PUSH_ROUTE, UPLOAD_ROUTE } from "../test/helpers/syncRequests";
 
 let phone, tablet, requests, stampId;
 
@@ -50,7 +49,7 @@ describe("the cursor", () => {
     expect(await listAlbums(phone.database)).toHaveLength(1100);
   });
 
-  test("stays in place when its page fails to commit", async () => {
+  test("does not advance when its page fails to commit", async () => {
     addServerAlbums(1);
     const failingDatabase = { ...phone.database, write: () => Promise.reject(new Error("full")) };
     const failedStatus = await syncTestDiary({ ...phone, database: failingDatabase });
@@ -147,7 +146,7 @@ describe("after the server is restored", () => {
     restoreBackup();
   });
 
-  test("a device puts back the records and photos that the backup lacks", async () => {
+  test("a device re-uploads the records and photos that the backup lacks", async () => {
     await syncTestDiary(phone, tablet);
 
     expect((await getStamp(tablet.database, stampId)).caption).toBe("Newer than the backup");
@@ -157,9 +156,9 @@ describe("after the server is restored", () => {
   test("a device sends only what the backup lacks", async () => {
     await syncTestDiary(phone);
 
-    const { records } = JSON.parse(requests.listRequests("PUT /sync/records").at(-1).json);
+    const { records } = JSON.parse(requests.listRequests(PUSH_ROUTE).at(-1).json);
     expect(new Set(records.map(({ id }) => id))).toEqual(new Set([stampId, lostStampId]));
-    expect(requests.listRequests("POST /media").map(({ upload }) => upload.stampId)).toEqual([
+    expect(requests.listRequests(UPLOAD_ROUTE).map(({ upload }) => upload.stampId)).toEqual([
       lostStampId,
       lostStampId
     ]);

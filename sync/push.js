@@ -1,5 +1,6 @@
 import { ApiError } from "../api/client";
 import { putRecords } from "../api/syncRecords";
+import { formatRecordKey } from "../db/recordRows";
 import { mergeServerRecords } from "../db/syncMerge";
 import {
   listKeysToPush,
@@ -31,9 +32,8 @@ function splitByBytes(records) {
 }
 
 function selectRecords(records, keys) {
-  const formatKey = ({ type, id }) => `${type}/${id}`;
-  const selectedKeys = new Set(keys.map(formatKey));
-  return records.filter((record) => selectedKeys.has(formatKey(record)));
+  const selectedKeys = new Set(keys.map(formatRecordKey));
+  return records.filter((record) => selectedKeys.has(formatRecordKey(record)));
 }
 
 /** Returns the server's rejections. */

@@ -13,8 +13,8 @@ import {
   syncTestDiary
 } from "../test/helpers/sync";
 import { BOTH_VARIANTS, createSyncedPair, flushPromises } from "../test/helpers/syncPair";
+import { PULL_ROUTE, PUSH_ROUTE, UPLOAD_ROUTE } from "../test/helpers/syncRequests";
 
-const PUSH_ROUTE = "PUT /sync/records";
 const CREATED_AT = "2027-03-14T10:00:00.000Z";
 
 let phone, tablet, requests, stampId;
@@ -48,7 +48,7 @@ const listPushBodies = () => requests.listRequests(PUSH_ROUTE).map(({ json }) =>
 test("sends nothing when every row is synced", async () => {
   await syncTestDiary(phone);
 
-  expect(new Set(requests.listRoutes())).toEqual(new Set(["GET /sync/records"]));
+  expect(new Set(requests.listRoutes())).toEqual(new Set([PULL_ROUTE]));
 });
 
 test("sends at most 500 records in a request", async () => {
@@ -113,7 +113,7 @@ test("keeps a row pending if it changed after it was sent", async () => {
   await startTestWorker(phone);
   const deliverResponse = await heldPush;
   await renameAlbum(phone.database, albumId, "Travel");
-  requests.holdResponse("GET /sync/records");
+  requests.holdResponse(PULL_ROUTE);
 
   deliverResponse();
   await flushPromises();
@@ -121,7 +121,7 @@ test("keeps a row pending if it changed after it was sent", async () => {
   expect(await getAlbumState(albumId)).toBe("pending");
 });
 
-test.each([PUSH_ROUTE, "POST /media"])(
+test.each([PUSH_ROUTE, UPLOAD_ROUTE])(
   "delivers a caption edited during %s, with the photo",
   async (route) => {
     const newStampId = await addTestStamp(phone, { caption: "First" });

@@ -4,8 +4,7 @@ import { updateStamps } from "../db/stamps";
 import { addTestStamp, openTestDiary } from "../test/helpers/diary";
 import { getRecordStore, getStampRow, startTestWorker, syncTestDiary } from "../test/helpers/sync";
 import { createSyncedPair, flushPromises } from "../test/helpers/syncPair";
-
-const PUSH_ROUTE = "PUT /sync/records";
+import { PULL_ROUTE, PUSH_ROUTE } from "../test/helpers/syncRequests";
 
 let phone, tablet, server, requests, stampId, worker, sessionStore;
 
@@ -210,7 +209,7 @@ describe("the end of a session", () => {
   });
 
   test("cancels a pull, and writes nothing afterwards", async () => {
-    const heldPull = requests.holdResponse("GET /sync/records");
+    const heldPull = requests.holdResponse(PULL_ROUTE);
     await editOnTablet();
     const deliverPull = await heldPull;
 

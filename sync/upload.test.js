@@ -9,10 +9,13 @@ import {
   syncTestDiary
 } from "../test/helpers/sync";
 import { BOTH_VARIANTS, createSyncedPair, flushPromises } from "../test/helpers/syncPair";
-import { buildErrorResponse } from "../test/helpers/syncRequests";
+import {
+  buildErrorResponse,
+  PULL_ROUTE,
+  PUSH_ROUTE,
+  UPLOAD_ROUTE
+} from "../test/helpers/syncRequests";
 import { buildPhotoPaths } from "../utils/photoPaths";
-
-const UPLOAD_ROUTE = "POST /media";
 
 let phone, tablet, requests, stampId, newStampId;
 
@@ -27,11 +30,8 @@ test("pushes the record, uploads the photo once, then pulls its key", async () =
   await syncTestDiary(phone);
 
   const routes = requests.listRoutes();
-  expect(routes.filter((route) => !route.startsWith("GET"))).toEqual([
-    "PUT /sync/records",
-    UPLOAD_ROUTE
-  ]);
-  expect(routes.at(-1)).toBe("GET /sync/records");
+  expect(routes.filter((route) => !route.startsWith("GET"))).toEqual([PUSH_ROUTE, UPLOAD_ROUTE]);
+  expect(routes.at(-1)).toBe(PULL_ROUTE);
   expect(await getNewRow()).toMatchObject({
     sync_state: "synced",
     photo_remote_key: getRecordStore(phone).listRecords()[1].data.photoRemoteKey
@@ -65,12 +65,12 @@ test("takes the key from a pulled copy that loses to a local edit", async () => 
   await flushPromises();
   await worker.stopSync();
   await syncTestDiary(tablet, phone);
-  const heldPull = requests.holdResponse("GET /sync/records");
+  const heldPull = requests.holdResponse(PULL_ROUTE);
   await startTestWorker(tablet);
   const deliverPull = await heldPull;
   await updateStamps(tablet.database, [newStampId], { caption: "Edited" });
   expect((await getStampRow(tablet, newStampId)).photo_remote_key).toBeNull();
-  requests.holdResponse("PUT /sync/records");
+  requests.holdResponse(PUSH_ROUTE);
 
   deliverPull();
   await flushPromises();
@@ -99,7 +99,7 @@ test("uploads the photo of a stamp in Recently deleted", async () => {
   expect((await getStamp(tablet.database, newStampId)).photoLocalUri).not.toBeNull();
 });
 
-test("counts a stamp whose file is gone as synced", async () => {
+test("counts a stamp whose file is missing as synced", async () => {
   const { photoLocalUri } = buildPhotoPaths(phone.user.id, newStampId);
   await phone.services.photoStorage.deleteFile(photoLocalUri);
 

@@ -10,7 +10,7 @@ test.each([
   ["Japanese", "海", 1],
   ["emoji", "👨‍👩‍👧‍👦", 1.25],
   ["capital", "W", 1.05]
-])("leaves room for 80 %s graphemes", (_name, grapheme, widthEm) => {
+])("fits 80 %s graphemes", (_name, grapheme, widthEm) => {
   const fontSize = calculateCaptionFontSize(grapheme.repeat(80), BOX);
 
   const lineCount = Math.ceil(80 / Math.floor(BOX.width / (widthEm * fontSize)));

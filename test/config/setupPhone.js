@@ -36,3 +36,12 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => mockWindow,
   measureItemLayout: () => ({ ...mockWindow, height: 140 })
 }));
+
+// react-native-modal and react-native-draggable-flatlist cause these in nearly every test file.
+const LIBRARY_WARNING_PATTERN = /^InteractionManager has been deprecated|outdated JSX transform/;
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING_PATTERN.test(message)) {
+    logWarning(message, ...details);
+  }
+};

@@ -1,19 +1,25 @@
 import { once } from "node:events";
+import { formatRecordKey } from "../../db/recordRows";
 import { waitUntil } from "../helpers/waitUntil";
 import { setUpDeployment } from "./support/deployment";
 import { FAST_SHUTDOWN_SIGNAL, IMMEDIATE_SHUTDOWN_SIGNAL } from "./support/postgresCluster";
 import { createRecordingTransport } from "./support/recordingTransport";
-import { createTestAccount, formatKey } from "./support/testAccount";
+import { createTestAccount } from "./support/testAccount";
 
 const deployment = setUpDeployment();
 
 async function expectAcknowledgedData({ client, photosByStampId }, { records, photoStampIds }) {
   await waitUntil(async () => (await client.pullRecords({})).status === 200);
-  const storedRecords = new Map((await client.listRecords()).map((r) => [formatKey(r), r]));
+  const storedRecords = new Map(
+    (await client.listRecords()).map((record) => [formatRecordKey(record), record])
+  );
 
-  const isLost = (record) => !(storedRecords.get(formatKey(record))?.updatedAt >= record.updatedAt);
+  const isLost = (record) =>
+    !(storedRecords.get(formatRecordKey(record))?.updatedAt >= record.updatedAt);
   expect(records.filter(isLost)).toEqual([]);
-  const stamps = photoStampIds.map((id) => storedRecords.get(formatKey({ type: "stamp", id })));
+  const stamps = photoStampIds.map((id) =>
+    storedRecords.get(formatRecordKey({ type: "stamp", id }))
+  );
   for (const { id, data } of stamps.filter((stamp) => stamp.data !== null)) {
     const { status, body } = await client.sendJson("GET", `/media/${data.photoRemoteKey}`);
     expect({ id, status }).toEqual({ id, status: 200 });

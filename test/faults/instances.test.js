@@ -85,7 +85,9 @@ describe("sync", () => {
   test("neither instance serves a photo to another account", async () => {
     const { account } = await createSyncedAccount();
     const { token } = await deployment.server.signIn();
-    const { data } = (await account.client.listRecords()).find((r) => r.data?.photoRemoteKey);
+    const { data } = (await account.client.listRecords()).find(
+      (record) => record.data?.photoRemoteKey
+    );
 
     for (const transport of transports) {
       const client = createServerClient(transport, token);

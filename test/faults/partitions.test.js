@@ -32,7 +32,7 @@ test("live updates resume after an instance silently loses its database connecti
   await account.expectSynced(proxiedDevice);
 });
 
-test("an instance that vanishes before its commit does not keep the account locked", async () => {
+test("an instance that is partitioned before its commit does not keep the account locked", async () => {
   const partition = proxy.partitionAt("COMMIT");
 
   await account.editDiary(proxiedDevice, 1);

@@ -51,7 +51,7 @@ test.each([
   ["the database and the media", ["database", "media"]],
   ["only the database", ["database"]],
   ["only the media", ["media"]]
-])("devices put back every record and photo after a restore of %s", async (_, parts) => {
+])("devices re-upload every record and photo after a restore of %s", async (_, parts) => {
   const account = await createTestAccount(deployment);
   const devices = [await account.addDevice(), await account.addDevice()];
   await account.editDiary(devices[0], 10);
@@ -65,7 +65,7 @@ test.each([
   await account.expectSynced(await account.addDevice(), ...devices);
 });
 
-test("a device puts back the photos that it downloaded from a device that is gone", async () => {
+test("a device re-uploads the photos that it downloaded from a stopped device", async () => {
   const account = await createTestAccount(deployment);
   const [writer, observer] = [await account.addDevice(), await account.addDevice()];
   const restoreBackup = await createBackup();
@@ -78,7 +78,7 @@ test("a device puts back the photos that it downloaded from a device that is gon
   await account.expectSynced(await account.addDevice(), observer);
 });
 
-test("a session newer than the backup puts its diary back after signing in again", async () => {
+test("a session newer than the backup uploads its diary after signing in again", async () => {
   const account = await createTestAccount(deployment);
   const restoreBackup = await createBackup();
   const device = await account.addDevice();
@@ -93,7 +93,7 @@ test("a session newer than the backup puts its diary back after signing in again
   await account.expectSynced(await account.addDevice(), device);
 });
 
-test("an account newer than the backup gets its photos back by merging its diary", async () => {
+test("an account newer than the backup recovers its photos by merging its diary", async () => {
   const restoreBackup = await createBackup();
   const account = await createTestAccount(deployment);
   const device = await account.addDevice();

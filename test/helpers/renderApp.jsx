@@ -15,6 +15,14 @@ export function relaunchApp(services, initialUrl) {
   return renderApp(services, initialUrl);
 }
 
+export function findButton(name) {
+  return screen.findByRole("button", { name });
+}
+
+export function findHeading(name) {
+  return screen.findByRole("heading", { name });
+}
+
 /** Waits for the control with the accessible `name`, then presses it. */
 export async function pressControl(name, role = "button") {
   const control = await screen.findByRole(role, { name });

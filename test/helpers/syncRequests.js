@@ -1,5 +1,11 @@
 // Observes and disturbs the requests that reach the in-memory server. A route is "METHOD /path".
 
+export const PUSH_ROUTE = "PUT /sync/records";
+export const PULL_ROUTE = "GET /sync/records";
+export const UPLOAD_ROUTE = "POST /media";
+export const PHOTO_ROUTE = "GET /media/{key}";
+export const THUMBNAIL_ROUTE = "GET /media/{key}/thumbnail";
+
 function formatRoute({ method, path }) {
   return `${method} ${path.replace(/^\/media\/[^/]+/, "/media/{key}")}`;
 }

@@ -3,7 +3,7 @@ import { createAlbum } from "../../db/albums";
 import { getStamp } from "../../db/stampQueries";
 import { chooseMenuAction } from "../helpers/actionMenu";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 
 let diary;
 
@@ -24,7 +24,7 @@ test("creates the first album from the empty state", async () => {
   await typeAlbumName("Walks");
   await pressControl("Create album");
 
-  expect(await screen.findByRole("button", { name: "Walks, 0 stamps" })).toBeOnTheScreen();
+  expect(await findButton("Walks, 0 stamps")).toBeOnTheScreen();
 });
 
 test("fills an empty album from the stamp picker", async () => {
@@ -36,7 +36,7 @@ test("fills an empty album from the stamp picker", async () => {
   await pressControl(/^Hill,/, "checkbox");
   await pressControl("Add 1 stamp");
 
-  expect(await screen.findByRole("button", { name: /^Hill,/ })).toBeOnTheScreen();
+  expect(await findButton(/^Hill,/)).toBeOnTheScreen();
 });
 
 test("explains a link to an album that does not exist", async () => {
@@ -59,7 +59,7 @@ describe("an album with a stamp", () => {
 
     await pressControl("Walks, 1 stamp");
 
-    expect(await screen.findByRole("button", { name: /^Hill,/ })).toBeOnTheScreen();
+    expect(await findButton(/^Hill,/)).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: /^Soup,/ })).toBeNull();
   });
 
@@ -71,7 +71,7 @@ describe("an album with a stamp", () => {
     await typeAlbumName("Hikes");
     await pressControl("Save");
 
-    expect(await screen.findByRole("button", { name: "Hikes, 1 stamp" })).toBeOnTheScreen();
+    expect(await findButton("Hikes, 1 stamp")).toBeOnTheScreen();
   });
 
   test("keeps the stamp when it is deleted", async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { useCalendars } from "expo-localization";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 
 jest.mock("expo-localization", () => ({
   ...jest.requireActual("expo-localization"),
@@ -16,15 +16,14 @@ beforeEach(async () => {
 });
 
 const openCalendar = () => renderApp(diary.services, "/calendar");
-const findSlot = (name) => screen.findByRole("button", { name });
 
 test("tells days with stamps from empty past days", async () => {
   await addTestStamp(diary, { dayDate: "2027-03-12" });
   openCalendar();
 
-  expect(await findSlot("Friday 12 March 2027, 1 stamp")).toBeEnabled();
+  expect(await findButton("Friday 12 March 2027, 1 stamp")).toBeEnabled();
   expect(
-    await findSlot("Thursday 11 March 2027, no stamp. Add a stamp for this day")
+    await findButton("Thursday 11 March 2027, no stamp. Add a stamp for this day")
   ).toBeEnabled();
 });
 
@@ -32,7 +31,7 @@ test("shows no empty days before the first sync has brought any stamp", async ()
   diary.services.server.configure({ isOffline: true });
   openCalendar();
 
-  await screen.findByRole("button", { name: "Try again" });
+  await findButton("Try again");
 
   expect(screen.queryByRole("button", { name: /no stamp/ })).toBeNull();
 });
@@ -40,7 +39,7 @@ test("shows no empty days before the first sync has brought any stamp", async ()
 test("disables future days", async () => {
   openCalendar();
 
-  expect(await findSlot("Monday 15 March 2027, still to come")).toBeDisabled();
+  expect(await findButton("Monday 15 March 2027, still to come")).toBeDisabled();
 });
 
 test("opens the Paywall from an empty day without an entitlement", async () => {
@@ -74,7 +73,7 @@ describe("a day with two stamps", () => {
     await screen.findByText("Evening");
     await pressControl("Close");
 
-    expect(await findSlot("Friday 12 March 2027, 1 stamp")).toBeOnTheScreen();
+    expect(await findButton("Friday 12 March 2027, 1 stamp")).toBeOnTheScreen();
   });
 });
 
@@ -84,13 +83,13 @@ test("steps back a year", async () => {
 
   await pressControl("Previous year");
 
-  expect(await findSlot("Monday 5 January 2026, 1 stamp")).toBeOnTheScreen();
+  expect(await findButton("Monday 5 January 2026, 1 stamp")).toBeOnTheScreen();
 });
 
 test("does not step past the current year", async () => {
   openCalendar();
 
-  expect(await screen.findByRole("button", { name: "Next year" })).toBeDisabled();
+  expect(await findButton("Next year")).toBeDisabled();
 });
 
 test("jumps to a year from the picker", async () => {
@@ -100,19 +99,19 @@ test("jumps to a year from the picker", async () => {
   await pressControl("2027, choose a year");
   await pressControl("2018, 1 stamp", "radio");
 
-  expect(await findSlot("Friday 5 January 2018, 1 stamp")).toBeOnTheScreen();
+  expect(await findButton("Friday 5 January 2018, 1 stamp")).toBeOnTheScreen();
 });
 
 test("moves to the new day and year at midnight", async () => {
   const { clock, appState } = diary.services;
   clock.setTime("2027-12-31T23:59:00");
   openCalendar();
-  await screen.findByRole("button", { name: "2027, choose a year" });
+  await findButton("2027, choose a year");
 
   clock.advanceTime(120_000);
   await act(async () => appState.setState("active"));
 
-  expect(await findSlot(/^Today, Saturday 1 January 2028, no stamp/)).toBeEnabled();
+  expect(await findButton(/^Today, Saturday 1 January 2028, no stamp/)).toBeEnabled();
 });
 
 test("keeps a stamp made on 1 January in Auckland on that day in Los Angeles", async () => {
@@ -125,7 +124,7 @@ test("keeps a stamp made on 1 January in Auckland on that day in Los Angeles", a
 
   await pressControl("Next year");
 
-  expect(await findSlot("Saturday 1 January 2028, 1 stamp")).toBeEnabled();
+  expect(await findButton("Saturday 1 January 2028, 1 stamp")).toBeEnabled();
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { getStamp, listRecentlyDeletedStamps } from "../../db/stampQueries";
 import { updateStamps } from "../../db/stamps";
 import { generateSeedRecords } from "../../dev/seed/seedRecords";
 import { addTestDevice, addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 import { syncTestDiary } from "../helpers/sync";
 
 let diary;
@@ -87,7 +87,7 @@ test("shows only the stamps of the chosen album", async () => {
 
   await pressControl("Walks, 1 stamp", "radio");
 
-  expect(await screen.findByRole("button", { name: /^Hill,/ })).toBeOnTheScreen();
+  expect(await findButton(/^Hill,/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /^Soup,/ })).toBeNull();
 });
 
@@ -118,7 +118,7 @@ describe("multi-select", () => {
   test("starts with a long press on a stamp", async () => {
     openCollection();
 
-    await fireEventAsync(await screen.findByRole("button", { name: /^Soup,/ }), "longPress");
+    await fireEventAsync(await findButton(/^Soup,/), "longPress");
 
     expect(screen.getByRole("checkbox", { checked: true, name: /^Soup,/ })).toBeOnTheScreen();
   });
@@ -178,7 +178,7 @@ describe("multi-select", () => {
     await pressControl("Delete");
     await pressControl("Delete stamps");
 
-    expect(await screen.findByRole("button", { name: /^Lake,.*No\. 1 / })).toBeOnTheScreen();
+    expect(await findButton(/^Lake,.*No\. 1 /)).toBeOnTheScreen();
     expect(await listRecentlyDeletedStamps(diary.database)).toHaveLength(2);
   });
 

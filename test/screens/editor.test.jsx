@@ -10,7 +10,7 @@ import {
   waitForEditor
 } from "../helpers/editor";
 import { pickDateTime } from "../helpers/pickDateTime";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, findHeading, pressControl, renderApp } from "../helpers/renderApp";
 
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";
 
@@ -18,8 +18,6 @@ async function launchEditor(diary) {
   renderApp(diary.services);
   await openEditor();
 }
-
-const findButton = (name) => screen.findByRole("button", { name });
 
 describe("saving", () => {
   test("joins the lines of a pasted caption", async () => {
@@ -89,7 +87,7 @@ describe("saving", () => {
     expect(JSON.parse(cropRect)).toEqual({ x: 0.3125, y: 0.25, w: 0.375, h: 0.5 });
   });
 
-  test("files the stamp in an album created in the editor", async () => {
+  test("assigns the stamp to an album created in the editor", async () => {
     await launchEditor(await createTestDiary());
 
     await pressControl("New album");
@@ -103,7 +101,7 @@ describe("saving", () => {
 });
 
 describe("when storage is full", () => {
-  async function failToSave() {
+  async function saveWithFullStorage() {
     const diary = await createTestDiary();
     const { photoStorage } = diary.services;
     await launchEditor(diary);
@@ -118,14 +116,14 @@ describe("when storage is full", () => {
   }
 
   test("leaves no stamp and no file", async () => {
-    const diary = await failToSave();
+    const diary = await saveWithFullStorage();
 
     expect(await listStoredStamps(diary)).toEqual([]);
     expect(diary.services.photoStorage.files.size).toBe(0);
   });
 
   test("keeps the draft for another attempt", async () => {
-    const diary = await failToSave();
+    const diary = await saveWithFullStorage();
 
     await saveStamp();
 
@@ -174,7 +172,7 @@ describe("the caption", () => {
     await typeCaption(caption);
     await saveStamp();
 
-    expect(await screen.findByRole("heading", { name: caption })).toBeOnTheScreen();
+    expect(await findHeading(caption)).toBeOnTheScreen();
   });
 });
 

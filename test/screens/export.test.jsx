@@ -3,7 +3,7 @@ import { getStamp } from "../../db/stampQueries";
 import { deleteStamps } from "../../db/stamps";
 import { createFullDiary, exportArchive, getPhotoPath } from "../helpers/archives";
 import { addTestDevice, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 import { syncTestDiary } from "../helpers/sync";
 
 async function importFile({ services }, bytes) {
@@ -56,7 +56,7 @@ describe("export", () => {
     await pressControl("Cancel");
     await act(async () => unblockReads());
 
-    expect(await screen.findByRole("button", { name: "Export my diary" })).toBeOnTheScreen();
+    expect(await findButton("Export my diary")).toBeOnTheScreen();
     expect(services.photoStorage.temporaryFiles.size).toBe(0);
   });
 
@@ -88,7 +88,7 @@ describe("export", () => {
   test("is disabled for an empty diary", async () => {
     renderApp((await createTestDiary()).services, "/export");
 
-    expect(await screen.findByRole("button", { name: "Export my diary" })).toBeDisabled();
+    expect(await findButton("Export my diary")).toBeDisabled();
   });
 });
 
@@ -99,7 +99,7 @@ describe("import", () => {
 
     await pressControl("See my Collection");
 
-    expect(await screen.findByRole("button", { name: /Rainy walk/ })).toBeOnTheScreen();
+    expect(await findButton(/Rainy walk/)).toBeOnTheScreen();
   });
 
   test("opens the Paywall without a membership", async () => {
@@ -127,7 +127,7 @@ describe("import", () => {
     expect(diary.services.photoStorage.temporaryFiles.size).toBe(0);
   });
 
-  test("offers to bring back a stamp that was deleted since", async () => {
+  test("offers to restore a stamp that was deleted since", async () => {
     const diary = await createFullDiary();
     const archive = await exportArchive(diary);
     await deleteStamps(diary.database, [diary.stampIds[0]]);

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { addTestDevice, addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, findHeading, pressControl, renderApp } from "../helpers/renderApp";
 import { syncTestDiary } from "../helpers/sync";
 
 /** Opens the Collection on a new phone whose account has one stamp. Returns the server. */
@@ -17,7 +17,7 @@ async function openNewPhone(serverModes) {
 test("says that the diary is being fetched, not that it is empty", async () => {
   await openNewPhone({ delayMs: 10_000 });
 
-  expect(await screen.findByRole("heading", { name: "Fetching your diary" })).toBeOnTheScreen();
+  expect(await findHeading("Fetching your diary")).toBeOnTheScreen();
   expect(screen.queryByText("No stamps yet")).toBeNull();
 });
 
@@ -26,10 +26,10 @@ test.each([
   ["isFailing", "We couldn’t fetch your diary yet"]
 ])("shows the diary after Try again once the server no longer %s", async (mode, title) => {
   const server = await openNewPhone({ [mode]: true });
-  await screen.findByRole("heading", { name: title });
+  await findHeading(title);
   server.configure({ [mode]: false });
 
   await pressControl("Try again");
 
-  expect(await screen.findByRole("button", { name: /Rainy walk/ })).toBeOnTheScreen();
+  expect(await findButton(/Rainy walk/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findHeading, pressControl, renderApp } from "../helpers/renderApp";
 import { createTestServices } from "../services/testServices";
 
 test("opens on Today for a signed-in user", async () => {
@@ -17,7 +17,7 @@ test("switches tabs", async () => {
 
   await pressControl("Walls", "tab");
 
-  expect(await screen.findByRole("heading", { name: "Walls" })).toBeOnTheScreen();
+  expect(await findHeading("Walls")).toBeOnTheScreen();
 });
 
 test("sends a signed-out user from a diary link to Welcome", async () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createServerBilling } from "../../services/billing";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { typeCaption } from "../helpers/editor";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, findHeading, pressControl, renderApp } from "../helpers/renderApp";
 
 async function openPaywall(billingSettings, url = "/paywall") {
   const { services } = await createTestDiary();
@@ -67,7 +67,7 @@ test("returns to an unsaved stamp after a purchase", async () => {
 
   await pressControl("Continue with Yearly");
 
-  expect(await screen.findByRole("button", { name: "Save changes" })).toBeOnTheScreen();
+  expect(await findButton("Save changes")).toBeOnTheScreen();
   expect(screen.getByLabelText("Caption")).toHaveDisplayValue("Rainy walk");
 });
 
@@ -134,7 +134,7 @@ test.each([
 test("offers no plans to a member", async () => {
   await openPaywall({ status: "active" });
 
-  expect(await screen.findByRole("heading", { name: "You’re a member" })).toBeOnTheScreen();
+  expect(await findHeading("You’re a member")).toBeOnTheScreen();
   expect(screen.queryByRole("radio")).toBeNull();
 });
 
@@ -143,5 +143,5 @@ test.each(["Terms", "Privacy"])("links to %s", async (name) => {
 
   await pressControl(name, "link");
 
-  expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
+  expect(await findHeading(name)).toBeOnTheScreen();
 });

@@ -2,9 +2,7 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 import { createTestDiary } from "../helpers/diary";
 import { listStoredStamps, openEditor, saveStamp } from "../helpers/editor";
 import { pickDateTime } from "../helpers/pickDateTime";
-import { pressControl, renderApp } from "../helpers/renderApp";
-
-const findButton = (name) => screen.findByRole("button", { name });
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 
 async function launchEditor(userFields, locationOverrides) {
   const diary = await createTestDiary(userFields);

@@ -32,7 +32,7 @@ test("restores a stamp to its day", async () => {
   expect(await getStamp(diary.database, hillId)).toMatchObject({ caption: "Hill" });
 });
 
-test("deletes one stamp for good after a confirmation", async () => {
+test("purges one stamp after a confirmation", async () => {
   openRecentlyDeleted();
 
   await pressControl(/^Delete for good: Hill/);
@@ -53,7 +53,7 @@ test("ignores a confirmation that is pressed while the cancelled dialog closes",
   expect(await listRecentlyDeletedStamps(diary.database)).toHaveLength(2);
 });
 
-test("deletes every stamp for good after a confirmation", async () => {
+test("purges every stamp after a confirmation", async () => {
   openRecentlyDeleted();
 
   await pressControl("Delete all for good");

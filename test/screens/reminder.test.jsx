@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { createAccountStorage } from "../../db/accountStorage";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { pickDateTime } from "../helpers/pickDateTime";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 
 async function createDiaryWithReminder() {
   const diary = await createTestDiary();
@@ -41,16 +41,16 @@ test("explains a denied permission", async () => {
 
   await pressControl("Remind me", "switch");
 
-  expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+  expect(await findButton("Open Settings")).toBeOnTheScreen();
 });
 
-test("points out a permission that was withdrawn later", async () => {
+test("reports a permission that was revoked later", async () => {
   const { services } = await createDiaryWithReminder();
   services.notifications.isGranted = false;
 
   renderApp(services, "/reminder");
 
-  expect(await screen.findByRole("button", { name: "Allow notifications" })).toBeOnTheScreen();
+  expect(await findButton("Allow notifications")).toBeOnTheScreen();
 });
 
 test("skips today when it has a stamp", async () => {

@@ -13,7 +13,7 @@ import {
   rotateAndScaleElement
 } from "../helpers/canvas";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 
 let diary;
 let scrapbookId;
@@ -125,7 +125,7 @@ describe("a page with a caption", () => {
 
     await pressControl("Add page");
 
-    expect(await screen.findByRole("button", { name: "Page 2 of 2, open" })).toBeOnTheScreen();
+    expect(await findButton("Page 2 of 2, open")).toBeOnTheScreen();
     expect(await screen.findByText("A fresh page")).toBeOnTheScreen();
   });
 
@@ -135,7 +135,7 @@ describe("a page with a caption", () => {
 
     await runAccessibilityAction("button", "Page 1 of 2, open", "moveLater");
 
-    expect(await screen.findByRole("button", { name: "Page 2 of 2, open" })).toBeOnTheScreen();
+    expect(await findButton("Page 2 of 2, open")).toBeOnTheScreen();
   });
 
   test("moves the open page from the menu", async () => {
@@ -145,7 +145,7 @@ describe("a page with a caption", () => {
     await pressControl("Scrapbook options");
     await chooseMenuAction("Move page later");
 
-    expect(await screen.findByRole("button", { name: "Page 2 of 2, open" })).toBeOnTheScreen();
+    expect(await findButton("Page 2 of 2, open")).toBeOnTheScreen();
   });
 
   test("undo restores and opens a deleted page", async () => {

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 
 beforeEach(async () => {
   const diary = await createTestDiary();
@@ -31,7 +31,7 @@ test("flips a result", async () => {
 
   await pressControl("Soup, 14 March 2027");
 
-  expect(await screen.findByRole("button", { name: /^Back of Soup/ })).toBeOnTheScreen();
+  expect(await findButton(/^Back of Soup/)).toBeOnTheScreen();
 });
 
 test("names the query that has no results", async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { deleteStamps } from "../../db/stamps";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, findHeading, pressControl, renderApp } from "../helpers/renderApp";
 import { listStoredData, NO_STORED_DATA } from "../helpers/storedData";
 
 /** Opens Settings on a diary with one unsynced stamp. `serverModes` configure the server. */
@@ -19,7 +19,7 @@ test("shows the address and the membership with its date", async () => {
   await openSettings();
 
   const name = "sam@example.com, Yearly member until 13 March 2028";
-  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+  expect(await findButton(name)).toBeOnTheScreen();
 });
 
 test("restores the membership", async () => {
@@ -38,7 +38,7 @@ test("counts the stamps in Recently deleted", async () => {
 
   renderApp(diary.services, "/settings");
 
-  expect(await screen.findByRole("button", { name: "Recently deleted, 2" })).toBeOnTheScreen();
+  expect(await findButton("Recently deleted, 2")).toBeOnTheScreen();
 });
 
 test.each([
@@ -53,7 +53,7 @@ test.each([
 
   await pressControl(new RegExp(`^${name}`));
 
-  expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
+  expect(await findHeading(name)).toBeOnTheScreen();
 });
 
 describe("City on postmarks", () => {
@@ -96,7 +96,15 @@ describe("Sync", () => {
     expect(await screen.findByRole("progressbar", { name: "Sync progress" })).toBeOnTheScreen();
   });
 
-  test("gives the reason for a failure and recovers with Retry", async () => {
+  test("gives the reason for a failure", async () => {
+    await openSettings({ isFailing: true });
+
+    await pressControl("Sync, Needs a retry");
+
+    expect(await screen.findByText(/The server is having trouble/)).toBeOnTheScreen();
+  });
+
+  test("recovers from a failure with Retry", async () => {
     const { server } = await openSettings({ isFailing: true });
     await pressControl("Sync, Needs a retry");
     await screen.findByText(/The server is having trouble/);
@@ -104,19 +112,25 @@ describe("Sync", () => {
 
     await pressControl("Retry");
 
-    expect(await screen.findByRole("heading", { name: "Up to date" })).toBeOnTheScreen();
+    expect(await findHeading("Up to date")).toBeOnTheScreen();
     expect(screen.getByLabelText("Last synced, Today, 10:00")).toBeOnTheScreen();
   });
 });
 
 describe("Sign out", () => {
-  test("gives the unsynced count, and uploads those changes at the next sign-in", async () => {
-    const services = await openSettings({ isOffline: true });
+  test("gives the count of unsynced changes", async () => {
+    await openSettings({ isOffline: true });
 
     await pressControl("Sign out");
+
     expect(await screen.findByText(/^1 change hasn’t synced yet/)).toBeOnTheScreen();
+  });
+
+  test("uploads the unsynced changes at the next sign-in", async () => {
+    const services = await openSettings({ isOffline: true });
+    await pressControl("Sign out");
     await pressControl("Yes, sign out");
-    await screen.findByRole("button", { name: "Sign in with email" });
+    await findButton("Sign in with email");
     services.server.configure({ isOffline: false });
     await pressControl("Sign in with email");
 
@@ -136,12 +150,12 @@ describe("Delete account", () => {
     await waitFor(async () => expect(await listStoredData(services)).toEqual(NO_STORED_DATA));
   });
 
-  test("erases nothing offline, and syncing resumes", async () => {
+  test("resumes sync after it fails offline", async () => {
     const services = await openSettings({ isOffline: true });
 
     await pressControl("Delete account");
     await pressControl("Delete everything");
-    await screen.findByRole("heading", { name: "We couldn’t delete your account" });
+    await findHeading("We couldn’t delete your account");
     services.server.configure({ isOffline: false });
 
     await waitFor(() => expect(getServerAccount(services).recordStore.countPhotos()).toBe(1), {

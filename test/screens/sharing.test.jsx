@@ -106,7 +106,7 @@ test("asks to wait for a photo that has not been downloaded", async () => {
   expect(await screen.findByText(/A photo hasn’t reached this phone yet/)).toBeOnTheScreen();
 });
 
-test("prints a month and releases the PDF", async () => {
+test("prints a month", async () => {
   renderApp(services, "/collection");
 
   await pressControl("Print March 2027");
@@ -115,6 +115,14 @@ test("prints a month and releases the PDF", async () => {
     fileName: "March 2027.pdf",
     mimeType: "application/pdf"
   });
+});
+
+test("deletes a PDF after sharing it", async () => {
+  renderApp(services, "/collection");
+
+  await pressControl("Print March 2027");
+
+  await waitForSentFile();
   await waitFor(() => expect(services.photoStorage.temporaryFiles.size).toBe(0));
 });
 

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { getSignatureStrokes, saveSignature } from "../../db/signature";
 import { addTestDevice, createTestDiary } from "../helpers/diary";
 import { drawStroke } from "../helpers/drawStroke";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findHeading, pressControl, renderApp } from "../helpers/renderApp";
 import { syncTestDiary } from "../helpers/sync";
 import { createTestServices } from "../services/testServices";
 
@@ -26,7 +26,7 @@ test("appears after the first sign-in, with Save disabled until a stroke is draw
 
   await pressControl("Sign in with email");
 
-  expect(await screen.findByRole("heading", { name: "Draw your mark" })).toBeOnTheScreen();
+  expect(await findHeading("Draw your mark")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
   await drawStroke(STROKE);
   expect(screen.getByRole("button", { name: "Save" })).toBeEnabled();
@@ -49,17 +49,26 @@ test("disables Save again after Clear", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });
 
-test("saves the stroke, clamped to the pad, and leads to the Paywall", async () => {
+test("leads to the Paywall", async () => {
+  await openSignatureSetup();
+  await drawStroke(STROKE);
+
+  await pressControl("Save");
+
+  expect(await findHeading("Keep the whole year")).toBeOnTheScreen();
+});
+
+test("saves the stroke clamped to the pad", async () => {
   const { database } = await openSignatureSetup();
   await drawStroke(STROKE);
 
   await pressControl("Save");
 
-  expect(await screen.findByRole("heading", { name: "Keep the whole year" })).toBeOnTheScreen();
+  await findHeading("Keep the whole year");
   expect(await getSignatureStrokes(database)).toMatchObject([[{}, {}, { x: 1, y: 0 }]]);
 });
 
-test("can be finished without drawing, and the server learns of it", async () => {
+test("completes onboarding on the server with the ready-made mark", async () => {
   const { services, user } = await openSignatureSetup();
 
   await pressControl("Use a ready-made mark");
@@ -87,7 +96,7 @@ test("is available offline", async () => {
 
   renderApp(services);
 
-  expect(await screen.findByRole("heading", { name: "Draw your mark" })).toBeOnTheScreen();
+  expect(await findHeading("Draw your mark")).toBeOnTheScreen();
 });
 
 test("never appears while the first sync is fetching the account's signature", async () => {
@@ -117,6 +126,6 @@ test("is redrawn from Settings without a membership", async () => {
   await drawStroke(STROKE);
   await pressControl("Save");
 
-  expect(await screen.findByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+  expect(await findHeading("Settings")).toBeOnTheScreen();
   expect((await getSignatureStrokes(database))[0]).toHaveLength(STROKE.length);
 });

@@ -3,7 +3,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { Image } from "expo-image";
 import { buildPhotoPaths } from "../../utils/photoPaths";
 import { addTestDevice, addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 import { listStoredVariants, syncTestDiary } from "../helpers/sync";
 import { BOTH_VARIANTS } from "../helpers/syncPair";
 
@@ -31,7 +31,7 @@ function findImage(path) {
 
 async function openStamp() {
   await pressControl(/^Rainy walk,/);
-  await screen.findByRole("button", { name: /^Back of Rainy walk/ });
+  await findButton(/^Back of Rainy walk/);
 }
 
 test("downloads the full photo on a metered network once its stamp is opened", async () => {

@@ -5,7 +5,7 @@ import { getStamp } from "../../db/stampQueries";
 import { deleteStamps, updateStamps } from "../../db/stamps";
 import { addStampsToWall, createWall } from "../../db/walls";
 import { addTestDevice, addTestStamp, createTestDiary } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 import { syncTestDiary } from "../helpers/sync";
 
 let diary;
@@ -22,7 +22,7 @@ afterEach(() => jest.restoreAllMocks());
 async function flipStamp() {
   const app = renderApp(diary.services, "/collection");
   await pressControl(/^Rainy walk,/);
-  await screen.findByRole("button", { name: /^Back of Rainy walk/ });
+  await findButton(/^Back of Rainy walk/);
   return app;
 }
 

@@ -1,9 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
 import { waitForEditor } from "../helpers/editor";
-import { pressControl, renderApp } from "../helpers/renderApp";
-
-const findHeading = (name) => screen.findByRole("heading", { name });
+import { findButton, findHeading, pressControl, renderApp } from "../helpers/renderApp";
 
 describe("the date", () => {
   test("moves to the new day and its prompt at midnight", async () => {
@@ -53,7 +51,7 @@ test("opens a stamp in the viewer", async () => {
 
   await pressControl("Rainy walk, 14 March 2027");
 
-  expect(await screen.findByRole("button", { name: "Edit" })).toBeOnTheScreen();
+  expect(await findButton("Edit")).toBeOnTheScreen();
 });
 
 test("opens the viewer on the displayed stamp of a day with several", async () => {
@@ -64,10 +62,10 @@ test("opens the viewer on the displayed stamp of a day with several", async () =
 
   await pressControl("Dinner, 14 March 2027");
 
-  expect(await screen.findByRole("button", { name: /^Back of Dinner/ })).toBeOnTheScreen();
+  expect(await findButton(/^Back of Dinner/)).toBeOnTheScreen();
 });
 
-test("says that the diary is on its way during the first sync", async () => {
+test("says that the diary is being fetched during the first sync", async () => {
   const { services } = await createTestDiary();
   services.server.configure({ delayMs: 10_000 });
 
@@ -113,7 +111,7 @@ describe("picking a photo", () => {
     expect(await screen.findByText(/We couldn’t get that photo/)).toBeOnTheScreen();
   });
 
-  test("stays quiet when the picker is cancelled", async () => {
+  test("shows no message when the picker is cancelled", async () => {
     const { services } = await createTestDiary();
     services.photoPicker.pickPhoto.mockResolvedValue(null);
     const app = renderApp(services);
@@ -147,7 +145,7 @@ describe("On this day", () => {
     renderApp(diary.services);
 
     const name = "2 years ago: First swim, 14 March 2025";
-    expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+    expect(await findButton(name)).toBeOnTheScreen();
   });
 
   test("disappears on a day without earlier stamps", async () => {

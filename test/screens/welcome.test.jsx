@@ -1,7 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { redirectSystemPath } from "../../app/+native-intent";
 import { addTestStamp, createTestDiary, openTestDiary } from "../helpers/diary";
-import { pressControl, relaunchApp, renderApp } from "../helpers/renderApp";
+import {
+  findButton,
+  findHeading,
+  pressControl,
+  relaunchApp,
+  renderApp
+} from "../helpers/renderApp";
 import { createTestServices } from "../services/testServices";
 
 const SIGN_IN_LABEL = "Sign in with email";
@@ -78,7 +84,7 @@ describe("the sign-in redirect", () => {
   test("opens Welcome when it launches a signed-out app", async () => {
     renderApp(await createTestServices(), "/sign-in?code=a&state=b");
 
-    expect(await screen.findByRole("button", { name: SIGN_IN_LABEL })).toBeOnTheScreen();
+    expect(await findButton(SIGN_IN_LABEL)).toBeOnTheScreen();
   });
 
   test("opens Today when it launches a signed-in app", async () => {
@@ -132,7 +138,7 @@ describe("an earlier diary of the same address", () => {
 
     await pressControl("Back to Stamplet");
 
-    expect(await screen.findByRole("heading", { name: /earlier diary/ })).toBeOnTheScreen();
+    expect(await findHeading(/earlier diary/)).toBeOnTheScreen();
   });
 
   test("is offered again at the next launch when the user decides later", async () => {
@@ -143,6 +149,6 @@ describe("an earlier diary of the same address", () => {
 
     relaunchApp(services);
 
-    expect(await screen.findByRole("heading", { name: /earlier diary/ })).toBeOnTheScreen();
+    expect(await findHeading(/earlier diary/)).toBeOnTheScreen();
   });
 });

@@ -20,7 +20,7 @@ export async function startRealServer() {
     return fs.readdirSync(directory).map((name) => path.join(directory, name));
   }
 
-  /** A photo that waits for deletion can vanish during a backup. */
+  /** A photo that waits for deletion can be deleted during a backup. */
   function readMediaFiles(user) {
     return listMediaPaths(user).flatMap((filePath) => {
       try {

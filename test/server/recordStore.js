@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { isPurgedStamp, isRecordNewer } from "../../db/recordConflicts";
+import { formatRecordKey } from "../../db/recordRows";
 import { convertRecordToWire, parseWireRecord } from "../../db/wireRecords";
 import { HttpError } from "./httpError";
 
@@ -22,7 +23,7 @@ export function createRecordStore(userId, onChange) {
   let media = new Map();
 
   function storeEntry(record, photoRemoteKey) {
-    const key = `${record.type}/${record.id}`;
+    const key = formatRecordKey(record);
     revision += 1;
     entries.delete(key);
     entries.set(key, { record, photoRemoteKey, revision });
@@ -40,7 +41,7 @@ export function createRecordStore(userId, onChange) {
       rejected.push({ type, id, code: "invalid_record", message });
       return;
     }
-    const entry = entries.get(`${type}/${id}`);
+    const entry = entries.get(formatRecordKey(record));
     if (isRecordNewer(record, entry?.record)) {
       if (isPurgedStamp(record)) {
         media.delete(entry?.photoRemoteKey);

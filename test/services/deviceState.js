@@ -1,6 +1,6 @@
 import { createStore } from "../../utils/store";
 
-/** Stands still until a test moves it. */
+/** Advances only through `setTime` and `advanceTime`. */
 export function createTestClock(initialTime) {
   let time = new Date(initialTime).getTime();
   return {

@@ -1,12 +1,12 @@
 // `npm run simulate` sets these variables to run more seeds, or to run them on the real server.
 import { isPurgedStamp } from "../../db/recordConflicts";
+import { formatRecordKey, listAllRecords } from "../../db/recordRows";
 import { parseWireRecord } from "../../db/wireRecords";
 import { buildPhotoPaths } from "../../utils/photoPaths";
 import { waitUntil } from "../helpers/waitUntil";
 import { createMemoryServer } from "../server/memoryServer";
 import { REAL_SERVER_START_TIMEOUT_MS, startRealServer } from "../server/realServer";
 import { createRandom } from "./random";
-import { listAllRecords } from "./simulatedDevice";
 import { createSimulation } from "./simulation";
 
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
@@ -28,14 +28,14 @@ afterEach(async () => {
 
 afterAll(() => server.stop?.());
 
-const formatKey = ({ type, id }) => `${type}/${id}`;
-const indexByKey = (records) => Object.fromEntries(records.map((r) => [formatKey(r), r]));
+const indexByKey = (records) =>
+  Object.fromEntries(records.map((record) => [formatRecordKey(record), record]));
 
 function expectLatestWrites(serverRecords) {
   const { writes } = simulation;
-  expect(new Set(serverRecords.map(formatKey))).toEqual(new Set(writes.map(formatKey)));
+  expect(new Set(serverRecords.map(formatRecordKey))).toEqual(new Set(writes.map(formatRecordKey)));
   for (const record of serverRecords) {
-    const versions = writes.filter((write) => formatKey(write) === formatKey(record));
+    const versions = writes.filter((write) => formatRecordKey(write) === formatRecordKey(record));
     const latestUpdatedAt = Math.max(...versions.map(({ updatedAt }) => updatedAt));
     const latestVersions = versions.filter(({ updatedAt }) => updatedAt === latestUpdatedAt);
     // A restore can undo the server's purge before any device sees it, but not a device's purge.

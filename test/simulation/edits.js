@@ -9,6 +9,7 @@ import {
   deletePage,
   movePage
 } from "../../db/pages";
+import { listAllRecords } from "../../db/recordRows";
 import { createScrapbook, deleteScrapbook, renameScrapbook } from "../../db/scrapbooks";
 import { saveSignature } from "../../db/signature";
 import {
@@ -19,7 +20,6 @@ import {
   updateStamps
 } from "../../db/stamps";
 import { addStampsToWall, createWall, deleteWall, renameWall, scatterWall } from "../../db/walls";
-import { listAllRecords } from "./simulatedDevice";
 
 const NEW_STAMP_FIELDS = {
   dayDate: "2027-03-14",

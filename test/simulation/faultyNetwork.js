@@ -1,5 +1,5 @@
 const FAULT_PROBABILITY = 0.12;
-// Small pages let faults strike in the middle of a pull.
+// Small pages let faults occur in the middle of a pull.
 const PAGE_SIZES = [4, 15, 500];
 const UNAVAILABLE_RESPONSE = { status: 503, body: { error: { code: "unavailable", message: "" } } };
 
@@ -31,7 +31,7 @@ export function createFaultyNetwork(server, random) {
     }
     caller.reject(new Error(`request ${fault}`));
     if (fault === "late") {
-      // The server receives it after the device has given up.
+      // The server receives it after the request has failed on the device.
       messages.push(() => server.sendRequest(request));
     }
   }

@@ -1,28 +1,22 @@
 import { buildDatabaseName } from "../../db/database";
-import { convertRowToRecord } from "../../db/recordRows";
-import { RECORD_TYPES } from "../../db/recordTypes";
+import { listAllRecords } from "../../db/recordRows";
 import { openTestDiary } from "../helpers/diary";
 import { startTestWorker } from "../helpers/sync";
 import { createTestServices } from "../services/testServices";
-
-/** Returns every stored record, tombstones included. */
-export async function listAllRecords(reader) {
-  const records = [];
-  for (const [type, { table }] of Object.entries(RECORD_TYPES)) {
-    const rows = await reader.listRows(`SELECT * FROM ${table}`);
-    records.push(...rows.map((row) => convertRowToRecord(type, row)));
-  }
-  return records;
-}
 
 /** Returns `database` with a `write` that passes each record that it changed to `onWrite`. */
 function recordWrites(database, onWrite) {
   async function write(operation) {
     const { result, changedRecords } = await database.write(async (transaction) => {
-      const previous = new Set((await listAllRecords(transaction)).map((r) => JSON.stringify(r)));
+      const previous = new Set(
+        (await listAllRecords(transaction)).map((record) => JSON.stringify(record))
+      );
       const result = await operation(transaction);
       const records = await listAllRecords(transaction);
-      return { result, changedRecords: records.filter((r) => !previous.has(JSON.stringify(r))) };
+      return {
+        result,
+        changedRecords: records.filter((record) => !previous.has(JSON.stringify(record)))
+      };
     });
     changedRecords.forEach(onWrite);
     return result;

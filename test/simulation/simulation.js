@@ -37,7 +37,7 @@ export async function createSimulation(server, email, random) {
   }
 
   async function editDiary(device) {
-    // A still clock produces ties between devices.
+    // An unchanged clock produces ties between devices.
     time += random.pickItem([0, 0, 1, 2, 60_000]);
     device.services.clock.setTime(time + (clockSkewsMs.get(device) ?? 0));
     const text = `Edit ${writes.length}`;

@@ -51,7 +51,7 @@ describe("one finger", () => {
     expect(pose).toEqual(matchPose({ x: 0.6, y: 0.6 }));
   });
 
-  test("moves nothing when it trembles during a tap", () => {
+  test("moves nothing when it stays within the tap slop", () => {
     expect(
       runGesture([
         ["down", 0, 200, 280],

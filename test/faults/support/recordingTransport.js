@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events";
+import { formatRecordKey } from "../../../db/recordRows";
 import { waitUntil } from "../../helpers/waitUntil";
 import { createHttpTransport } from "../../server/httpTransport";
-import { formatKey } from "./testAccount";
 
 /**
  * Returns a transport to `baseUrl` that records what the server acknowledged. `events` emits
@@ -21,9 +21,11 @@ export function createRecordingTransport(baseUrl) {
       acknowledged.photoStampIds.push(upload.stampId);
       events.emit("upload");
     } else if (body?.accepted) {
-      const acceptedKeys = new Set(body.accepted.map(formatKey));
+      const acceptedKeys = new Set(body.accepted.map(formatRecordKey));
       const { records } = JSON.parse(json);
-      acknowledged.records.push(...records.filter((record) => acceptedKeys.has(formatKey(record))));
+      acknowledged.records.push(
+        ...records.filter((record) => acceptedKeys.has(formatRecordKey(record)))
+      );
       events.emit("push");
     }
   }

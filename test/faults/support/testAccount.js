@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { isPurgedStamp } from "../../../db/recordConflicts";
+import { formatRecordKey, listAllRecords } from "../../../db/recordRows";
 import { buildPhotoPaths } from "../../../utils/photoPaths";
 import { waitUntil } from "../../helpers/waitUntil";
 import { createHttpTransport } from "../../server/httpTransport";
@@ -9,7 +10,7 @@ import { createServerClient } from "../../server/serverClient";
 import { addJpegComment, createTestJpeg } from "../../server/testJpeg";
 import { createStampWithPhoto, makeRandomEdit } from "../../simulation/edits";
 import { createRandom } from "../../simulation/random";
-import { createSimulatedDevice, listAllRecords } from "../../simulation/simulatedDevice";
+import { createSimulatedDevice } from "../../simulation/simulatedDevice";
 
 /** Covers four consecutive retry delays. */
 export const RECOVERY_TIMEOUT_MS = 120_000;
@@ -21,8 +22,6 @@ const SYNCED_STATUS = {
   downloadCount: 0,
   thumbnailCount: 0
 };
-
-export const formatKey = ({ type, id }) => `${type}/${id}`;
 
 /**
  * Returns a new account on `deployment.server`. It tracks the latest version of each record that
@@ -41,7 +40,7 @@ export async function createTestAccount({ server, addCleanup }) {
   let editCount = 0;
 
   function recordWrite(record) {
-    expectedRecords[formatKey(record)] = record;
+    expectedRecords[formatRecordKey(record)] = record;
     if (record.type === "stamp" && !photosByStampId.has(record.id)) {
       photosByStampId.set(record.id, editInputs.photo);
     }
@@ -68,7 +67,7 @@ export async function createTestAccount({ server, addCleanup }) {
     const getBytes = (id) => photoStorage.files.get(buildPhotoPaths(user.id, id).photoLocalUri);
     return {
       status: Object.keys(SYNCED_STATUS).map((field) => [field, status[field]]),
-      records: Object.fromEntries(records.map((record) => [formatKey(record), record])),
+      records: Object.fromEntries(records.map((record) => [formatRecordKey(record), record])),
       photos: describePhotos(getBytes)
     };
   }
