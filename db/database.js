@@ -14,6 +14,9 @@ export function buildDatabaseName(userId) {
   return `diary-${userId}.db`;
 }
 
+// A limit, not an allocation. The default 2 MB cannot hold the index that a search scans per keystroke.
+const PAGE_CACHE_SIZE_KB = 16 * 1024;
+
 export class DatabaseOpenError extends Error {}
 
 async function openConnection(sqlite, databaseName) {
@@ -21,6 +24,7 @@ async function openConnection(sqlite, databaseName) {
   try {
     connection = await sqlite.openDatabaseAsync(databaseName);
     await connection.execAsync("PRAGMA journal_mode = WAL");
+    await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_SIZE_KB}`);
     await applyMigrations(connection);
     return connection;
   } catch (error) {
