@@ -39,7 +39,6 @@ export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
 
   return (
     <Touchable
-      testID="day-slot"
       aria-label={describeDay({ dayDate, today, stampCount: stamps?.length })}
       disabled={isDisabled}
       onPress={openDay}

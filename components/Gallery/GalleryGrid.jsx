@@ -22,6 +22,8 @@ export default function GalleryGrid({ records, minCardWidth, renderCard, emptySt
   }
   return (
     <FlashList
+      // FlashList keeps its row heights when the number of columns changes.
+      key={columnCount}
       data={records}
       numColumns={columnCount}
       keyExtractor={({ id }) => id}

@@ -9,7 +9,7 @@ import Touchable from "../common/Touchable";
 import GalleryMenuButton from "../Gallery/GalleryMenuButton";
 import WallPreview from "./WallPreview";
 
-export const MIN_WALL_CARD_WIDTH = 260;
+export const MIN_WALL_CARD_WIDTH = 300;
 
 /** A preview of a wall, with its name. `detail` replaces the stamp count. */
 export default function WallCard({ record: { id, name }, width, detail, onPress, onMenuPress }) {

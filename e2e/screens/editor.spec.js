@@ -33,7 +33,7 @@ test("Today with a stamp", async ({ page, openApp }) => {
 
   await getButton(page, /years? ago/)
     .last()
-    .scrollIntoViewIfNeeded();
+    .evaluate((element) => element.scrollIntoView());
   await captureScreen(page, "today-on-this-day");
 
   await getButton(page, "Library").tap();

@@ -30,6 +30,8 @@ export const PAGE_SIGNATURE_RATIO = 0.38;
 export const PAGE_TEXT_RATIOS = { fontSize: 0.054, lineHeight: 0.072, maxWidth: 0.5 };
 
 const CHARACTERS_PER_LINE = 15;
+// Chinese, Japanese and Korean characters are about twice as wide as Latin letters.
+const WIDE_CHARACTERS = /[\u2e80-\ud7a3]/g;
 const MAX_WALL_STAMP_RATIO = 0.34;
 // The largest fraction of a wall's area that its stamps cover together.
 const MAX_WALL_COVERAGE = 0.68;
@@ -57,6 +59,7 @@ export function getElementSize(kind, stampRatio) {
 /** Returns roughly how tall `text` is on a page, for positioning it before it is laid out. */
 export function estimateTextHeight(text) {
   const lineCount = text
+    .replace(WIDE_CHARACTERS, "  ")
     .split("\n")
     .reduce((count, line) => count + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)), 0);
   return lineCount * PAGE_TEXT_RATIOS.lineHeight;

@@ -49,6 +49,10 @@ describe("constrainTextY", () => {
     expect(constrainTextY({ text: "a".repeat(200), y: 0.8, scale: 1 })).toBeCloseTo(0.64);
   });
 
+  test("counts a Japanese character as two letters", () => {
+    expect(constrainTextY({ text: "海".repeat(100), y: 0.8, scale: 1 })).toBeCloseTo(0.64);
+  });
+
   test("centers a caption that is taller than the page", () => {
     expect(constrainTextY({ text: "a".repeat(200), y: 0.8, scale: 3 })).toBe(0.5);
   });
