@@ -1,4 +1,6 @@
 use std::collections::HashSet;
+use std::io;
+use std::path::PathBuf;
 use std::sync::Arc;
 use std::time::Duration;
 
@@ -41,7 +43,10 @@ pub struct PhotoListing {
 }
 
 /// Stores each photo as `{user id}/{photo key}.{rendition}.jpg`.
-pub struct MediaStore(Arc<dyn ObjectStore>);
+pub struct MediaStore {
+    objects: Arc<dyn ObjectStore>,
+    local_directory: Option<PathBuf>,
+}
 
 impl MediaStore {
     /// Opens a `file://` directory, creating it if needed, or an `s3://` bucket that the `AWS_*`
@@ -56,8 +61,11 @@ impl MediaStore {
                     .context("expected file:///absolute/path")?;
                 std::fs::create_dir_all(&directory).context("cannot create the directory")?;
                 // Without fsync, a power loss can drop a photo whose upload was acknowledged.
-                let store = LocalFileSystem::new_with_prefix(directory)?.with_fsync(true);
-                Ok(Self(Arc::new(store)))
+                let store = LocalFileSystem::new_with_prefix(&directory)?.with_fsync(true);
+                Ok(Self {
+                    objects: Arc::new(store),
+                    local_directory: Some(directory),
+                })
             }
             "s3" => {
                 let bucket = AmazonS3Builder::from_env()
@@ -68,7 +76,10 @@ impl MediaStore {
                     })
                     .build()?;
                 let prefix = Path::from_url_path(url.path())?;
-                Ok(Self(Arc::new(PrefixStore::new(bucket, prefix))))
+                Ok(Self {
+                    objects: Arc::new(PrefixStore::new(bucket, prefix)),
+                    local_directory: None,
+                })
             }
             scheme => bail!("expected the scheme file or s3, got {scheme}"),
         }
@@ -78,8 +89,8 @@ impl MediaStore {
         let original_path = build_path(user_id, photo_key, Rendition::Original);
         let thumbnail_path = build_path(user_id, photo_key, Rendition::Thumbnail);
         let (original, thumbnail) = tokio::join!(
-            self.0.put(&original_path, photo.original.into()),
-            self.0.put(&thumbnail_path, photo.thumbnail.into()),
+            self.objects.put(&original_path, photo.original.into()),
+            self.objects.put(&thumbnail_path, photo.thumbnail.into()),
         );
         original.and(thumbnail).map(drop)
     }
@@ -90,30 +101,48 @@ impl MediaStore {
         photo_key: &str,
         rendition: Rendition,
     ) -> Result<Option<GetResult>> {
-        allow_not_found(self.0.get(&build_path(user_id, photo_key, rendition)).await)
+        allow_not_found(
+            self.objects
+                .get(&build_path(user_id, photo_key, rendition))
+                .await,
+        )
     }
 
     /// Deleting a missing photo succeeds.
-    pub async fn delete_photo(&self, user_id: Uuid, photo_key: &str) -> Result<()> {
+    pub async fn delete_photo(&self, user_id: Uuid, photo_key: &str) -> anyhow::Result<()> {
         for rendition in [Rendition::Original, Rendition::Thumbnail] {
-            allow_not_found(
-                self.0
-                    .delete(&build_path(user_id, photo_key, rendition))
-                    .await,
-            )?;
+            let path = build_path(user_id, photo_key, rendition);
+            allow_not_found(self.objects.delete(&path).await)?;
+            self.delete_staging_file(&path).await?;
         }
         Ok(())
     }
 
+    /// A crash during a local write leaves `{path}#1`, which `LocalFileSystem` neither lists nor
+    /// deletes. The suffix is always 1, because each photo key is written once.
+    async fn delete_staging_file(&self, path: &Path) -> io::Result<()> {
+        let Some(directory) = &self.local_directory else {
+            return Ok(());
+        };
+        match tokio::fs::remove_file(directory.join(format!("{path}#1"))).await {
+            Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
+            result => result,
+        }
+    }
+
     pub async fn list_user_ids(&self) -> Result<Vec<Uuid>> {
-        let directories = self.0.list_with_delimiter(None).await?.common_prefixes;
+        let directories = self
+            .objects
+            .list_with_delimiter(None)
+            .await?
+            .common_prefixes;
         let names = directories.iter().filter_map(Path::filename);
         Ok(names.filter_map(|name| name.parse().ok()).collect())
     }
 
     pub async fn list_photos(&self, user_id: Uuid) -> Result<PhotoListing> {
         let directory = Path::from(user_id.to_string());
-        let objects: Vec<_> = self.0.list(Some(&directory)).try_collect().await?;
+        let objects: Vec<_> = self.objects.list(Some(&directory)).try_collect().await?;
         let collect_keys = |rendition: Rendition| -> HashSet<String> {
             objects
                 .iter()

@@ -74,3 +74,15 @@ async fn address_of_a_deleted_account_gets_a_new_empty_account() {
     assert_ne!(client.get_user().await["id"], deleted_user["id"]);
     assert_eq!(client.pull_records().await.len(), 0);
 }
+
+#[tokio::test]
+async fn deletion_removes_the_staging_file_of_an_interrupted_write() {
+    let (app, client) = spawn_signed_in_app().await;
+    client.create_stamp_with_photo().await;
+    let photo_file = &app.list_media_files()[0];
+    std::fs::rename(photo_file, format!("{}#1", photo_file.display())).unwrap();
+
+    client.delete("/account").await.expect_status(204);
+
+    app.wait_for_photo_count(0).await;
+}
