@@ -4,7 +4,6 @@ const KM_PER_DEGREE = 111.2;
 const MAX_CITY_DISTANCE_KM = 40;
 // An approximate position cannot tell apart centers that are closer than this.
 const POSITION_ERROR_KM = 1;
-const POSITION_TIMEOUT_MS = 3000;
 const MAX_RESULT_COUNT = 30;
 const ASCII_PATTERN = /^[ -~]*$/;
 
@@ -34,21 +33,6 @@ export function findNearestCity(position) {
     }
   }
   return nearestName;
-}
-
-/** Resolves to the current city, or to null without permission or a timely fix. Never prompts. */
-export function findCurrentCity(location) {
-  return new Promise((resolve) => {
-    const timeout = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    location
-      .hasPermission()
-      .then(async (isGranted) => (isGranted ? findNearestCity(await location.getPosition()) : null))
-      .catch(() => null)
-      .then((city) => {
-        clearTimeout(timeout);
-        resolve(city);
-      });
-  });
 }
 
 // Unicode normalization is a native call on Hermes, so ASCII names skip it.

@@ -4,9 +4,9 @@ import { Keyboard } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useToast } from "../../contexts/ToastContext";
 import { useLocationPostmark } from "../../hooks/editor/useLocationPostmark";
-import { findCurrentCity } from "../../utils/cities";
 import Chip from "../common/Chip";
 import CitySheet from "./CitySheet";
+import { findCurrentCity } from "./currentCity";
 
 export default function CityChip({ city, onChange }) {
   const { location } = useServices();

@@ -55,7 +55,8 @@ export function useStampSubmission({ hasUnsavedChanges, discardPrompt, onSave, o
       const result = await onSave();
       isSubmittingRef.current = result !== null;
       setState({ status: result === null ? "editing" : "saved", result });
-    } catch {
+    } catch (error) {
+      console.warn("Saving a stamp failed:", error);
       isSubmittingRef.current = false;
       setState({ status: "failed" });
     }

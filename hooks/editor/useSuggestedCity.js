@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
+import { findCurrentCity } from "../../components/Editor/currentCity";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSession } from "../../contexts/SessionContext";
-import { findCurrentCity } from "../../utils/cities";
 
 /** Returns the current city once it is known, if the user has turned on cities on postmarks. */
 export function useSuggestedCity() {

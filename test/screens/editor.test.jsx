@@ -102,6 +102,7 @@ describe("saving", () => {
 
 describe("when storage is full", () => {
   async function saveWithFullStorage() {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     const diary = await createTestDiary();
     const { photoStorage } = diary.services;
     await launchEditor(diary);

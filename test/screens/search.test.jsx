@@ -7,6 +7,7 @@ beforeEach(async () => {
   await addTestStamp(diary, { caption: "Café in the rain", postmarkCity: "Kraków" });
   await addTestStamp(diary, { caption: "Soup" });
   renderApp(diary.services, "/search");
+  await screen.findByLabelText("Search your stamps");
 });
 
 async function typeQuery(text) {
