@@ -1,3 +1,5 @@
+import * as fc from "fast-check";
+import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { PAGE_CANVAS, WALL_CANVAS } from "./canvasGeometry";
 import {
   addTouch,
@@ -7,7 +9,7 @@ import {
   moveTouches,
   removeTouch
 } from "./canvasGesture";
-import { calculateHandlePoint, HANDLE_CORNERS } from "./canvasHitTesting";
+import { calculateHandlePoint, getCenterPoint, HANDLE_CORNERS } from "./canvasHitTesting";
 
 const SIZE = { width: 0.25, height: 0.25 };
 // A square of 100 points, centered on (200, 280).
@@ -172,6 +174,25 @@ describe("hit testing", () => {
 
   test("gives a small element a target of 44 points", () => {
     expect(findTouchedId(61, 280, { x: 0.1, scale: 0.3 })).toBe("front");
+  });
+
+  test.each(Object.keys(HANDLE_CORNERS))("keeps the %s handle off the element's center", (name) => {
+    const fraction = fc.constantFrom(0.05, 0.07, 0.1, 0.5, 0.9, 0.93, 0.95);
+    const poses = fc.record({
+      x: fraction,
+      y: fraction,
+      rotationDeg: fc.integer({ min: -180, max: 180 }),
+      scale: fc.constantFrom(0.3, 1, 3)
+    });
+
+    const property = fc.property(poses, (pose) => {
+      const handle = calculateHandlePoint(HANDLE_CORNERS[name], pose, SIZE, SCENE);
+      const center = getCenterPoint(pose, SCENE);
+      const distance = Math.max(Math.abs(handle.x - center.x), Math.abs(handle.y - center.y));
+      expect(distance).toBeGreaterThan(MIN_TARGET_SIZE / 2);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
   test("keeps the handle of an oversized element on the canvas", () => {

@@ -11,6 +11,8 @@ const FRAME_PADDING = 7;
 // Keeps the handles of a very small element clear of it and of one another.
 const MIN_FRAME_SIDE = 60;
 const HANDLE_EDGE_MARGIN = 20;
+// A handle this far from the element's center on one axis leaves that center free for a drag.
+const MIN_HANDLE_DISTANCE = 28;
 
 /** Each handle's corner of the selection frame, as the signs of its offset from the center. */
 export const HANDLE_CORNERS = {
@@ -40,6 +42,22 @@ export function calculateFrameSize(pose, size, scene) {
   };
 }
 
+/** Moves `handle` vertically until its target does not cover `center`. */
+function moveHandleOffCenter(handle, center, scene) {
+  "worklet";
+  if (
+    Math.max(Math.abs(handle.x - center.x), Math.abs(handle.y - center.y)) >= MIN_HANDLE_DISTANCE
+  ) {
+    return handle;
+  }
+  const direction = handle.y > center.y ? 1 : -1;
+  const y = center.y + direction * MIN_HANDLE_DISTANCE;
+  const isOnCanvas = y >= HANDLE_EDGE_MARGIN && y <= scene.height - HANDLE_EDGE_MARGIN;
+  // The opposite side can have a handle of its own, so this one goes beyond it.
+  const oppositeY = center.y - direction * (MIN_HANDLE_DISTANCE + MIN_TARGET_SIZE);
+  return { x: handle.x, y: isOnCanvas ? y : oppositeY };
+}
+
 /** Returns the center of a handle, which stays on the canvas when its corner does not. */
 export function calculateHandlePoint(corner, pose, size, scene) {
   "worklet";
@@ -49,10 +67,11 @@ export function calculateHandlePoint(corner, pose, size, scene) {
     { x: (corner.x * frame.width) / 2, y: (corner.y * frame.height) / 2 },
     pose.rotationDeg
   );
-  return {
+  const handle = {
     x: clampNumber(center.x + offset.x, HANDLE_EDGE_MARGIN, scene.width - HANDLE_EDGE_MARGIN),
     y: clampNumber(center.y + offset.y, HANDLE_EDGE_MARGIN, scene.height - HANDLE_EDGE_MARGIN)
   };
+  return moveHandleOffCenter(handle, center, scene);
 }
 
 /** Tests `point` against the element's rotated box, enlarged to at least `minSide`. */
