@@ -32,10 +32,13 @@ export function AppLockProvider({ children }) {
   return store && <AppLockContext value={store}>{children}</AppLockContext>;
 }
 
-/** Returns `runWithoutLocking(task)`, for a task that opens a system screen, such as the camera. */
+/**
+ * Returns `runWithoutLocking(task)`, for a task that opens a system screen, such as the camera, and
+ * `waitUntilUnlocked()`.
+ */
 export function useAppLock() {
-  const { runWithoutLocking } = useContext(AppLockContext);
-  return { runWithoutLocking };
+  const { runWithoutLocking, waitUntilUnlocked } = useContext(AppLockContext);
+  return { runWithoutLocking, waitUntilUnlocked };
 }
 
 /** Returns the lock's state, `unlockDiary()` and `setLockEnabled(isEnabled)`. */

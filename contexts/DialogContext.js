@@ -1,20 +1,24 @@
 import { createContext, useContext, useMemo, useRef, useState } from "react";
 import ConfirmationDialog from "../components/Modal/ConfirmationDialog";
 import TextPromptSheet from "../components/Modal/TextPromptSheet";
+import { useAppLock } from "./AppLockContext";
 
 const DialogContext = createContext(null);
 
 export function DialogProvider({ children }) {
+  const { waitUntilUnlocked } = useAppLock();
   const [dialog, setDialog] = useState(null);
   const isOpenRef = useRef(false);
 
   const dialogs = useMemo(() => {
-    function openDialog(Component, props, cancelResult) {
+    async function openDialog(Component, props, cancelResult) {
       // A request made while a dialog is open (a double tap) resolves as cancelled.
       if (isOpenRef.current) {
-        return Promise.resolve(cancelResult);
+        return cancelResult;
       }
       isOpenRef.current = true;
+      // On Android, the modal that opened last is on top, even of the lock screen.
+      await waitUntilUnlocked();
       return new Promise((resolve) => {
         function onClosed(result) {
           isOpenRef.current = false;
@@ -29,7 +33,7 @@ export function DialogProvider({ children }) {
       requestConfirmation: (props) => openDialog(ConfirmationDialog, props, false),
       requestText: (props) => openDialog(TextPromptSheet, props, null)
     };
-  }, []);
+  }, [waitUntilUnlocked]);
 
   return (
     <DialogContext value={dialogs}>

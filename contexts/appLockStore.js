@@ -21,7 +21,15 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
     setState({ ...getState(), ...changes });
   }
 
-  async function runWithoutLocking(task) {
+  async function waitUntilUnlocked() {
+    while (getState().isLocked) {
+      await new Promise((resolve) => {
+        const unsubscribe = subscribe(() => resolve(unsubscribe()));
+      });
+    }
+  }
+
+  async function runExternalTask(task) {
     externalTaskCount += 1;
     try {
       return await task();
@@ -30,10 +38,16 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
     }
   }
 
+  // A system screen that opened while the diary is locked would appear above the lock screen.
+  async function runWithoutLocking(task) {
+    await waitUntilUnlocked();
+    return runExternalTask(task);
+  }
+
   async function authenticateOwner() {
     // Only the owner can remove the phone's passcode, and without one no prompt can succeed.
     const hasPasscode = (await biometrics.getMethod()) !== null;
-    return !hasPasscode || runWithoutLocking(() => biometrics.authenticate("Unlock your diary"));
+    return !hasPasscode || runExternalTask(() => biometrics.authenticate("Unlock your diary"));
   }
 
   async function unlockDiary() {
@@ -60,6 +74,7 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
     authenticateOwner,
     runWithoutLocking,
     unlockDiary,
+    waitUntilUnlocked,
     setEnabled: (isNowEnabled) => updateState({ isEnabled: isNowEnabled, isObscured: false }),
 
     handleAppState(status) {

@@ -98,3 +98,12 @@ test("does not prompt again after the user cancels Android's passcode screen", a
 
   expect(biometrics.getMethod).not.toHaveBeenCalled();
 });
+
+test("defers a system screen until the diary is unlocked", async () => {
+  const store = createAppLockStore({ biometrics, clock }, true);
+
+  const lockStateAtOpening = store.runWithoutLocking(async () => store.getState().isLocked);
+  await store.unlockDiary();
+
+  expect(await lockStateAtOpening).toBe(false);
+});
