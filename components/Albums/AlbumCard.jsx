@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { MIN_TARGET_SIZE } from "../../constants/theme";
+import { MAX_FONT_SCALES, MIN_TARGET_SIZE } from "../../constants/theme";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
@@ -17,7 +17,11 @@ export default function AlbumCard({ album, width, onShowMenu }) {
       >
         <AlbumCover albumId={album.id} size={width} />
         <View style={styles.text}>
-          <AppText variant="heading" style={styles.name}>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+            style={styles.name}
+          >
             {album.name}
           </AppText>
           <AppText variant="label" color="textMuted" style={styles.count}>

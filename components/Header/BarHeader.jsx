@@ -18,7 +18,7 @@ export default function BarHeader({
   const actionsWidth = Math.max(1, Children.count(children)) * MIN_TARGET_SIZE;
   return (
     <HeaderFrame>
-      <View style={[styles.side, { flexBasis: actionsWidth }]}>
+      <View style={[styles.side, styles.back, { flexBasis: actionsWidth }]}>
         <IconAction
           icon={isCloseButton ? XIcon : ChevronLeftIcon}
           label={isCloseButton ? "Close" : "Back"}
@@ -37,6 +37,8 @@ export default function BarHeader({
 
 const styles = StyleSheet.create({
   side: { flexGrow: 1, flexShrink: 0, flexDirection: "row" },
+  // The space that centers the title is given up before the title wraps.
+  back: { flexShrink: 100, minWidth: MIN_TARGET_SIZE },
   actions: { justifyContent: "flex-end" },
   title: { flexShrink: 1, textAlign: "center" }
 });
