@@ -89,6 +89,15 @@ describe.each(BACKENDS)("records on %s", (_, startServer) => {
     expect(lateResponse.body.conflicts).toEqual([purgedStamp]);
   });
 
+  test("keeps its own copy in a tie between two purged stamps", async () => {
+    const purgedStamp = buildTombstone(buildWireRecord("stamp"), LATER);
+    await client.pushRecords([purgedStamp]);
+
+    await client.pushRecords([{ ...purgedStamp, deletedAt: EARLIER }]);
+
+    expect(await client.listRecords()).toEqual([purgedStamp]);
+  });
+
   test("accepts identical content again without a new revision", async () => {
     const stamp = buildWireRecord("stamp");
     await client.pushRecords([stamp]);

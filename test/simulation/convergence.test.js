@@ -39,10 +39,9 @@ function expectLatestWrites(serverRecords) {
     const latestUpdatedAt = Math.max(...versions.map(({ updatedAt }) => updatedAt));
     const latestVersions = versions.filter(({ updatedAt }) => updatedAt === latestUpdatedAt);
     // A restore can undo the server's purge before any device sees it, but not a device's purge.
-    const devicePurges = latestVersions.filter(
-      (version) => isPurgedStamp(version) && !version.isServerWrite
-    );
-    const candidates = devicePurges.length > 0 ? devicePurges : latestVersions;
+    // Between two purged copies, the one that the server stored first stays.
+    const purges = latestVersions.filter(isPurgedStamp);
+    const candidates = purges.some((purge) => !purge.isServerWrite) ? purges : latestVersions;
     expect(candidates).toContainEqual(expect.objectContaining(record));
   }
 }
