@@ -9,6 +9,10 @@ import { PAGE_CANVAS } from "../../utils/canvas/canvasGeometry";
 import Touchable from "../common/Touchable";
 import PageThumbnail, { THUMBNAIL_CELL_WIDTH, THUMBNAIL_WIDTH } from "./PageThumbnail";
 
+// The drag competes with the strip's scroll view: a shorter distance would take its touches, and a
+// longer one can lose a lifted page to it.
+const DRAG_ACTIVATION_DISTANCE = 10;
+
 const getItemLayout = (_, index) => ({
   index,
   length: THUMBNAIL_CELL_WIDTH,
@@ -71,6 +75,7 @@ export default function PageStrip({
         renderItem={renderThumbnail}
         getItemLayout={getItemLayout}
         windowSize={3}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={scrollToCurrentPage}
         onDragBegin={playDragStartHaptic}
