@@ -8,6 +8,5 @@ function rebasePaths(config) {
 module.exports = {
   ...rebasePaths(expo),
   platforms: [...expo.platforms, "web"],
-  web: { output: "single" },
-  extra: { apiBaseUrl: process.env.STAMPLET_API_URL }
+  web: { output: "single" }
 };

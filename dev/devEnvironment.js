@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { createSessionStore } from "../api/sessionStore";
 import { openDatabase } from "../db/database";
@@ -48,7 +47,8 @@ async function seedSignedInDiary(services, stampCount) {
  * `initialState` is { settings, credentials, seed, hasSynced } and applies to the first launch only.
  */
 export async function createDevEnvironment({
-  apiBaseUrl = Constants.expoConfig.extra.apiBaseUrl,
+  // Not from the app config, which Metro inlines on the web and then serves stale from its cache.
+  apiBaseUrl = process.env.EXPO_PUBLIC_API_URL,
   initialState = {}
 }) {
   const deviceServices = createDeviceServices({ apiBaseUrl });

@@ -37,7 +37,7 @@ function startExpo({ host, expoPort, apiBaseUrl }) {
   const hostOption = host === LOOPBACK_ADDRESS ? "--localhost" : "--lan";
   const expoArguments = ["start", DEV_DIRECTORY, "--go", hostOption, "--port", expoPort];
   return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...expoArguments], {
-    env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: host, STAMPLET_API_URL: apiBaseUrl },
+    env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: host, EXPO_PUBLIC_API_URL: apiBaseUrl },
     stdio: "inherit"
   });
 }
