@@ -23,6 +23,7 @@ const TOKEN_REFRESHED_AT_KEY = "tokenRefreshedAt";
 export function createSessionStore(services) {
   const { apiConfig, clock, keyValueStorage, signInFlow, tokenStorage } = services;
   const { getState, setState, subscribe } = createStore({ status: "loading", user: null });
+  const retainers = new Set();
   let session = null;
 
   /** Publishes `user`, overlaid with the changes that the server has not received yet. */
@@ -67,7 +68,10 @@ export function createSessionStore(services) {
       apiClient: createApiClient({
         apiConfig,
         getToken: () => newSession.token,
-        onUnauthorized: () => session === newSession && endSession("refused")
+        onUnauthorized() {
+          newSession.isRefused = true;
+          endSessionIfRefused();
+        }
       })
     };
     session = newSession;
@@ -79,6 +83,25 @@ export function createSessionStore(services) {
     setState({ status, user: null });
     await tokenStorage.removeToken();
     await keyValueStorage.removeItem(CACHED_USER_KEY);
+  }
+
+  function endSessionIfRefused() {
+    if (session?.isRefused && retainers.size === 0) {
+      endSession("refused");
+    }
+  }
+
+  /**
+   * Keeps a refused token from ending the session, which would unmount unsaved input, until the
+   * returned function is called. Sync still stops at its first 401.
+   */
+  function retainSession() {
+    const retainer = {};
+    retainers.add(retainer);
+    return function releaseSession() {
+      retainers.delete(retainer);
+      endSessionIfRefused();
+    };
   }
 
   async function refreshTokenDaily(activeSession, signal) {
@@ -99,6 +122,17 @@ export function createSessionStore(services) {
   return {
     getState,
     subscribe,
+    retainSession,
+
+    /** Retains the session until `task()` settles, and resolves to its result. */
+    async runWithRetainedSession(task) {
+      const releaseSession = retainSession();
+      try {
+        return await task();
+      } finally {
+        releaseSession();
+      }
+    },
 
     /** Starts the cached session. It needs neither the network nor free storage. */
     async restoreSession() {

@@ -24,3 +24,9 @@ export function useSession() {
   const store = useContext(SessionContext);
   return { ...store, ...useSyncExternalStore(store.subscribe, store.getState) };
 }
+
+/** Retains the session while the caller is mounted and `isEnabled` is true; see `retainSession`. */
+export function useRetainedSession(isEnabled = true) {
+  const { retainSession } = useContext(SessionContext);
+  useEffect(() => (isEnabled ? retainSession() : undefined), [isEnabled, retainSession]);
+}

@@ -9,6 +9,7 @@ export default function PunchOutScreen() {
   const { draftId } = useLocalSearchParams();
   const [draft] = useState(() => getDraft(draftId));
   useEffect(() => removeDraft(draftId), [draftId]);
+  useEffect(() => draft?.releaseSession, [draft]);
 
   if (!draft) {
     return (

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDatabase } from "../../contexts/DatabaseContext";
 import { useServices } from "../../contexts/ServicesContext";
+import { useRetainedSession } from "../../contexts/SessionContext";
 import { updateStamps } from "../../db/stamps";
 import { useAdditionalStampConfirmation } from "../../hooks/editor/useAdditionalStampConfirmation";
 import { useEditorStampSize } from "../../hooks/editor/useEditorStampSize";
@@ -26,6 +27,7 @@ export default function SavedStampEditor({ stamp }) {
   const [changes, setChanges] = useState({});
   const editedStamp = { ...stamp, ...changes };
   const hasUnsavedChanges = Object.keys(changes).some((key) => changes[key] !== stamp[key]);
+  useRetainedSession();
 
   async function saveChanges() {
     const { dayDate } = editedStamp;

@@ -3,7 +3,7 @@
 const drafts = new Map();
 let lastDraftId = 0;
 
-/** `draft` is { photo, dayDate }. Returns its id. */
+/** `draft` is { photo, dayDate, releaseSession }. Returns its id. */
 export function registerDraft(draft) {
   lastDraftId += 1;
   const draftId = String(lastDraftId);

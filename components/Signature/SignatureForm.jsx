@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { MAX_SIGNATURE_POINTS } from "../../constants/limits";
 import { GUTTERS } from "../../constants/theme";
 import { useDatabase } from "../../contexts/DatabaseContext";
+import { useRetainedSession } from "../../contexts/SessionContext";
 import { saveSignature } from "../../db/signature";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useContentWidth } from "../../hooks/useContentWidth";
@@ -35,6 +36,7 @@ export default function SignatureForm({ onSaved, children }) {
     await saveSignature(database, normalizeStrokes(strokes));
     onSaved?.();
   });
+  useRetainedSession(!isEmpty);
 
   return (
     <>

@@ -21,8 +21,10 @@ const PICKER_ERROR_MESSAGES = {
   library: "We couldn’t get that photo. If it’s stored in the cloud, check your connection."
 };
 
-function openEditor(photo, dayDate) {
-  router.push({ pathname: "/punch-out", params: { draftId: registerDraft({ photo, dayDate }) } });
+// The editor mounts in a later render, so its session is retained here. It releases it on exit.
+function openEditor(photo, dayDate, retainSession) {
+  const draftId = registerDraft({ photo, dayDate, releaseSession: retainSession() });
+  router.push({ pathname: "/punch-out", params: { draftId } });
 }
 
 /**
@@ -31,7 +33,7 @@ function openEditor(photo, dayDate) {
  */
 export function useStampCreation() {
   const { photoPicker } = useServices();
-  const { accountStorage } = useSession();
+  const { accountStorage, retainSession, runWithRetainedSession } = useSession();
   const { runWithoutLocking } = useAppLock();
   const guardWrite = useWriteGuard();
   const showToast = useToast();
@@ -48,7 +50,7 @@ export function useStampCreation() {
     await accountStorage.setValue(PENDING_DAY_KEY, dayDate);
     const photo = await runWithoutLocking(() => photoPicker.pickPhoto(source));
     if (photo) {
-      openEditor(photo, dayDate);
+      openEditor(photo, dayDate, retainSession);
     }
   }
 
@@ -57,7 +59,9 @@ export function useStampCreation() {
       return;
     }
     isPickingRef.current = true;
-    await pickPhoto(dayDate, source).catch(() => showToast(PICKER_ERROR_MESSAGES[source]));
+    await runWithRetainedSession(() => pickPhoto(dayDate, source)).catch(() =>
+      showToast(PICKER_ERROR_MESSAGES[source])
+    );
     isPickingRef.current = false;
   }
 
@@ -84,7 +88,7 @@ export function useStampCreation() {
 /** Opens the editor for a photo that was picked while Android had ended the process. */
 export function usePendingPhotoRecovery() {
   const { photoPicker } = useServices();
-  const { accountStorage } = useSession();
+  const { accountStorage, retainSession, runWithRetainedSession } = useSession();
   const showToast = useToast();
 
   useEffect(() => {
@@ -92,9 +96,9 @@ export function usePendingPhotoRecovery() {
       const photo = await photoPicker.getPendingPhoto();
       const dayDate = photo && (await accountStorage.getValue(PENDING_DAY_KEY));
       if (dayDate) {
-        openEditor(photo, dayDate);
+        openEditor(photo, dayDate, retainSession);
       }
     }
-    recoverPhoto().catch(() => showToast(PICKER_ERROR_MESSAGES.camera));
-  }, [accountStorage, photoPicker, showToast]);
+    runWithRetainedSession(recoverPhoto).catch(() => showToast(PICKER_ERROR_MESSAGES.camera));
+  }, [accountStorage, photoPicker, retainSession, runWithRetainedSession, showToast]);
 }
