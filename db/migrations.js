@@ -160,7 +160,8 @@ const MIGRATIONS = [
     WHERE photo_remote_key IS NULL AND photo_local_uri IS NULL AND day_date IS NOT NULL;
   CREATE INDEX stamps_to_erase ON stamps (id)
     WHERE day_date IS NULL AND erased_updated_at IS NOT updated_at;
-  `
+  `,
+  "CREATE TABLE uncommitted_photos (stamp_id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID"
 ];
 
 export async function applyMigrations(connection) {

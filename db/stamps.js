@@ -1,22 +1,26 @@
 import { buildPhotoPaths } from "../utils/photoPaths";
 import { calculateUpdatedAt, deleteRecords, saveRecord, updateRecords } from "./localWrites";
 import { listRecordsByColumn, upsertRecords } from "./recordRows";
+import { markPhotoUncommitted, unmarkPhotoUncommitted } from "./uncommittedPhotos";
 
 /**
  * Writes the photo and thumbnail files through `storeFiles(paths)`, then commits the row, so that
- * a stamp never refers to a missing file. Returns the stamp's id.
+ * a stamp never refers to a missing file. Returns the stamp's id. The files are written inside the
+ * write queue, so that `eraseUncommittedPhotos` cannot run between them and the row.
  */
 export async function createStamp(database, fields, storeFiles) {
   const id = database.createId();
   const paths = buildPhotoPaths(database.userId, id);
-  await storeFiles(paths);
+  await database.write((transaction) => markPhotoUncommitted(transaction, id));
   await database.write(async (transaction) => {
+    await storeFiles(paths);
     const capturedAt = new Date(transaction.now).toISOString();
     await saveRecord(transaction, "stamp", id, { capturedAt, ...fields });
     await transaction.execute(
       "UPDATE stamps SET photo_local_uri = ?, thumbnail_local_uri = ? WHERE id = ?",
       [paths.photoLocalUri, paths.thumbnailLocalUri, id]
     );
+    await unmarkPhotoUncommitted(transaction, id);
   });
   return id;
 }

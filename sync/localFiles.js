@@ -8,6 +8,7 @@ import {
   setFilePaths,
   recomputeStampSyncStates
 } from "../db/syncPhotos";
+import { listUncommittedPhotos, unmarkPhotoUncommitted } from "../db/uncommittedPhotos";
 import { buildPhotoPaths } from "../utils/photoPaths";
 
 const ERASE_BATCH_SIZE = 50;
@@ -77,4 +78,23 @@ export async function erasePurgedFiles({ database, photoStorage, write }) {
       await markFilesErased(transaction, stampIds);
     });
   }
+}
+
+/**
+ * Erases the files of each save that ended before its row committed. Call it after a complete pull:
+ * a database that was restored to the middle of a save gets that stamp's row from the server.
+ */
+export async function eraseUncommittedPhotos({ database, photoStorage, write }) {
+  if ((await listUncommittedPhotos(database)).length === 0) {
+    return;
+  }
+  await write(async (transaction) => {
+    for (const { stampId, hasRow } of await listUncommittedPhotos(transaction)) {
+      const paths = hasRow ? [] : Object.values(buildPhotoPaths(database.userId, stampId));
+      for (const path of paths) {
+        await photoStorage.deleteFile(path);
+      }
+      await unmarkPhotoUncommitted(transaction, stampId);
+    }
+  });
 }

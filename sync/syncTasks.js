@@ -1,6 +1,11 @@
 import { loadCursor } from "./cursor";
 import { createDownloadTask, createRequestedDownloadTask } from "./download";
-import { erasePurgedFiles, clearMissingFilePaths, attachOrphanedPhotos } from "./localFiles";
+import {
+  erasePurgedFiles,
+  eraseUncommittedPhotos,
+  clearMissingFilePaths,
+  attachOrphanedPhotos
+} from "./localFiles";
 import { pullRecords } from "./pull";
 import { pushRecords } from "./push";
 import { createTaskRunner } from "./taskRunner";
@@ -53,6 +58,7 @@ export function createSyncRunners(
     if (runners.account.getError()) {
       runners.account.requestRun();
     }
+    await eraseUncommittedPhotos(context);
     if (rejection) {
       throw rejection;
     }
