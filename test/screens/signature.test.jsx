@@ -1,6 +1,10 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { addSignatureToPage, listPageIds } from "../../db/pages";
+import { createScrapbook } from "../../db/scrapbooks";
 import { getSignatureStrokes, saveSignature } from "../../db/signature";
+import { fitSignature } from "../../utils/signaturePath";
+import { layOutCanvas } from "../helpers/canvas";
 import { addTestDevice, createTestDiary } from "../helpers/diary";
 import { drawStroke } from "../helpers/drawStroke";
 import { findHeading, pressControl, renderApp } from "../helpers/renderApp";
@@ -128,4 +132,26 @@ test("is redrawn from Settings without a membership", async () => {
 
   expect(await findHeading("Settings")).toBeOnTheScreen();
   expect((await getSignatureStrokes(database))[0]).toHaveLength(STROKE.length);
+});
+
+test("changes the mark that is already on a scrapbook page when it is redrawn", async () => {
+  const { services, database } = await createTestDiary();
+  await saveSignature(database, SAVED_STROKES);
+  const scrapbookId = await createScrapbook(database, "Lisbon weekend");
+  const [pageId] = await listPageIds(database, scrapbookId);
+  await addSignatureToPage(database, pageId);
+  const countMarks = (strokes) =>
+    screen.UNSAFE_queryAllByProps({ d: fitSignature(strokes).path }).length;
+  renderApp(services, `/scrapbooks/${scrapbookId}`);
+  await layOutCanvas();
+  await waitFor(() => expect(countMarks(SAVED_STROKES)).toBeGreaterThan(0));
+  const markCount = countMarks(SAVED_STROKES);
+
+  await act(async () => router.push("/redraw-signature"));
+  await drawStroke(STROKE);
+  await pressControl("Save");
+
+  await waitFor(() => expect(countMarks(SAVED_STROKES)).toBe(0));
+  await screen.findByRole("img", { name: "Your mark" });
+  expect(countMarks(await getSignatureStrokes(database))).toBe(markCount);
 });
