@@ -21,7 +21,7 @@ const TOKEN_REFRESHED_AT_KEY = "tokenRefreshedAt";
  * that the same address kept under another user id.
  */
 export function createSessionStore(services) {
-  const { apiConfig, clock, keyValueStorage, signInFlow, tokenStorage } = services;
+  const { apiConfig, clock, keyValueStorage, photoStorage, signInFlow, tokenStorage } = services;
   const { getState, setState, subscribe } = createStore({ status: "loading", user: null });
   const retainers = new Set();
   let session = null;
@@ -178,6 +178,7 @@ export function createSessionStore(services) {
       await endSession("deleted");
       await database.close();
       await eraseMarkedDiaries(services);
+      await photoStorage.deleteTemporaryPhotosBefore(Infinity);
     },
 
     /** Stops offering the diary of `earlierUserId`. If it still exists, the next launch offers it. */

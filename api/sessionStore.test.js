@@ -138,6 +138,15 @@ describe("deleting the account", () => {
     expect(await listStoredData(services)).toEqual(NO_STORED_DATA);
   });
 
+  test("erases the temporary photos of any age", async () => {
+    const { services, store, database } = await createSignedInPhone();
+    const deletePhotos = jest.spyOn(services.photoStorage, "deleteTemporaryPhotosBefore");
+
+    await store.deleteAccount(database);
+
+    expect(deletePhotos).toHaveBeenCalledWith(Infinity);
+  });
+
   test("erases an earlier diary of the same address too", async () => {
     const { services, store, user, database } = await createSignedInPhone();
     await openTestDiary(services, { token: "earlier", user: { ...user, id: services.createId() } });

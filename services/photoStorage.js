@@ -1,5 +1,9 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+// The subdirectories of the cache that expo-image-picker and expo-image-manipulator write to, on
+// both platforms.
+const TEMPORARY_PHOTO_DIRECTORIES = ["ImagePicker", "ImageManipulator"];
+
 function getFile(path) {
   return new File(Paths.document, path);
 }
@@ -30,5 +34,13 @@ export const photoStorage = {
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
   /** Deletes a file that a picker or another native module left in the cache directory. */
-  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri))
+  deleteTemporaryFile: async (uri) => deleteIfPresent(new File(uri)),
+  /** Deletes the picked and rendered photos last written before `instant`, in epoch milliseconds. */
+  async deleteTemporaryPhotosBefore(instant) {
+    TEMPORARY_PHOTO_DIRECTORIES.map((name) => new Directory(Paths.cache, name))
+      .filter((directory) => directory.exists)
+      .flatMap((directory) => directory.list())
+      .filter((file) => file.lastModified < instant)
+      .forEach((file) => file.delete());
+  }
 };

@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { photoStorage } from "./photoStorage";
 
 const PATH = "diaries/first-user/photos/stamp.jpg";
@@ -75,4 +75,39 @@ test("deletes a temporary file by its URI", async () => {
   await photoStorage.deleteTemporaryFile(uri);
 
   expect(new File(uri).exists).toBe(false);
+});
+
+describe("deleting temporary photos", () => {
+  function createCacheFile(directoryName, fileName) {
+    const file = new File(Paths.cache, directoryName, fileName);
+    file.create({ intermediates: true, overwrite: true });
+    return file;
+  }
+
+  test.each(["ImagePicker", "ImageManipulator"])(
+    "deletes only the files in %s that are older than the given instant",
+    async (directoryName) => {
+      const olderFile = createCacheFile(directoryName, "older.jpg");
+      const newerFile = createCacheFile(directoryName, "newer.jpg");
+
+      await photoStorage.deleteTemporaryPhotosBefore(newerFile.lastModified);
+
+      expect([olderFile.exists, newerFile.exists]).toEqual([false, true]);
+    }
+  );
+
+  test.each(["transfers", "downloads"])("keeps the files in %s", async (directoryName) => {
+    const file = createCacheFile(directoryName, "in-progress.jpg");
+
+    await photoStorage.deleteTemporaryPhotosBefore(Infinity);
+
+    expect(file.exists).toBe(true);
+  });
+
+  test("ignores a directory that the system has removed", async () => {
+    createCacheFile("ImagePicker", "photo.jpg");
+    new Directory(Paths.cache, "ImagePicker").delete();
+
+    await expect(photoStorage.deleteTemporaryPhotosBefore(Infinity)).resolves.toBeUndefined();
+  });
 });

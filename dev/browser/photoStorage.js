@@ -40,7 +40,9 @@ export const photoStorage = {
     const children = requests.filter(({ url }) => url.startsWith(resolveUri(`${path}/`)));
     await Promise.all(children.map((request) => cache.delete(request)));
   },
-  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri)
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+  // Object URLs do not outlive the page.
+  async deleteTemporaryPhotosBefore() {}
 };
 
 /** Resolves once the service worker controls this page. */

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { router } from "expo-router";
 import CameraIcon from "lucide-react-native/icons/camera";
 import ImageIcon from "lucide-react-native/icons/image";
@@ -15,6 +16,9 @@ import { useAdditionalStampConfirmation } from "./useAdditionalStampConfirmation
 
 // Android can end the process while the camera is open, so the intended day is stored.
 const PENDING_DAY_KEY = "pendingPhotoDayDate";
+
+// A newer file can be in use: Android can recreate the screens while it delivers a picked photo.
+const TEMPORARY_PHOTO_RETENTION_MS = millisecondsInHour;
 
 const PICKER_ERROR_MESSAGES = {
   camera: "We couldn’t get a photo from the camera. Try again, or pick one from your library.",
@@ -85,20 +89,35 @@ export function useStampCreation() {
   };
 }
 
-/** Opens the editor for a photo that was picked while Android had ended the process. */
+/**
+ * Opens the editor for a photo that was picked while Android had ended the process, and deletes the
+ * temporary photos that an earlier process left.
+ */
 export function usePendingPhotoRecovery() {
-  const { photoPicker } = useServices();
+  const { clock, photoPicker, photoStorage } = useServices();
   const { accountStorage, retainSession, runWithRetainedSession } = useSession();
   const showToast = useToast();
 
   useEffect(() => {
     async function recoverPhoto() {
       const photo = await photoPicker.getPendingPhoto();
+      // The pending photo is now a new copy, so the camera's own file, of any age, is not needed.
+      photoStorage
+        .deleteTemporaryPhotosBefore(clock.now() - TEMPORARY_PHOTO_RETENTION_MS)
+        .catch((error) => console.warn("Deleting temporary photos failed:", error));
       const dayDate = photo && (await accountStorage.getValue(PENDING_DAY_KEY));
       if (dayDate) {
         openEditor(photo, dayDate, retainSession);
       }
     }
     runWithRetainedSession(recoverPhoto).catch(() => showToast(PICKER_ERROR_MESSAGES.camera));
-  }, [accountStorage, photoPicker, retainSession, runWithRetainedSession, showToast]);
+  }, [
+    accountStorage,
+    clock,
+    photoPicker,
+    photoStorage,
+    retainSession,
+    runWithRetainedSession,
+    showToast
+  ]);
 }

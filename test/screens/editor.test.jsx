@@ -258,3 +258,26 @@ test("opens Android's pending photo for the intended day", async () => {
   await waitForEditor();
   expect(await findButton("Day: 12 March 2027")).toBeOnTheScreen();
 });
+
+describe("the temporary photos of an earlier process", () => {
+  test("are deleted at launch if they are over an hour old", async () => {
+    const { services } = await createTestDiary();
+    const deletePhotos = jest.spyOn(services.photoStorage, "deleteTemporaryPhotosBefore");
+
+    renderApp(services);
+
+    const expectedInstant = new Date("2027-03-14T09:00:00").getTime();
+    await waitFor(() => expect(deletePhotos).toHaveBeenCalledWith(expectedInstant));
+  });
+
+  test("are kept until Android's pending photo has been read", async () => {
+    const { services } = await createTestDiary();
+    const deletePhotos = jest.spyOn(services.photoStorage, "deleteTemporaryPhotosBefore");
+    services.photoPicker.getPendingPhoto.mockReturnValue(new Promise(() => {}));
+
+    renderApp(services);
+
+    await findButton("Library");
+    expect(deletePhotos).not.toHaveBeenCalled();
+  });
+});

@@ -51,6 +51,8 @@ export function createMemoryPhotoStorage() {
       const paths = [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
       paths.forEach((path) => files.delete(path));
     },
-    deleteTemporaryFile: async (uri) => void temporaryFiles.delete(uri)
+    deleteTemporaryFile: async (uri) => void temporaryFiles.delete(uri),
+    // Memory files have no modification time.
+    async deleteTemporaryPhotosBefore() {}
   };
 }
