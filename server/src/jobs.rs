@@ -7,7 +7,7 @@ use sqlx::PgPool;
 
 use crate::media::delete_due_media;
 use crate::state::AppState;
-use crate::sync::purge_deleted_stamps;
+use crate::sync::{purge_deleted_stamps, relink_photos};
 
 const JOB_INTERVAL: Duration = Duration::from_secs(60);
 /// An expired sign-in code stays this long, so that its owner is told that it expired.
@@ -37,6 +37,7 @@ pub async fn run_jobs(state: &AppState) {
         "purge_deleted_stamps",
         purge_deleted_stamps(&state.pool, now).await,
     );
+    log_failure("relink_photos", relink_photos(&state.pool, now).await);
     run_media_deletion(state).await;
 }
 

@@ -78,8 +78,10 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
             let pool = connect_database(environment.read_database_options()?).await?;
             let report = rotate_sync_epoch(&pool, &media_store, clock.now()).await?;
             println!(
-                "sync epoch rotated; missing photos: {}; unreferenced photos: {}",
-                report.missing_photo_count, report.unreferenced_photo_count
+                "sync epoch rotated; missing photos: {}; unreferenced photos: {} ({} relinked)",
+                report.missing_photo_count,
+                report.unreferenced_photo_count,
+                report.relinked_photo_count
             );
         }
         Command::PrintOpenapi => println!("{}", build_openapi().to_pretty_json()?),

@@ -78,6 +78,22 @@ test("a device re-uploads the photos that it downloaded from a stopped device", 
   await account.expectSynced(await account.addDevice(), observer);
 });
 
+test("a photo that no device holds is linked again after a restore of only the database", async () => {
+  const account = await createTestAccount(deployment);
+  const [writer, observer] = [await account.addDevice(), await account.addDevice()];
+  observer.services.network.setState({ isOnline: true, isMetered: true });
+  const restoreBackup = await createBackup();
+  await account.editDiary(writer, 3);
+  await account.expectSynced(writer);
+  await writer.getWorker().stopSync();
+  await observer.getWorker().syncNow();
+  expect(observer.getWorker().getStatus().downloadCount).toBe(account.listStampIds().length);
+
+  await restoreBackup(["database"]);
+
+  await account.expectSynced(await account.addDevice());
+});
+
 test("a session newer than the backup uploads its diary after signing in again", async () => {
   const account = await createTestAccount(deployment);
   const restoreBackup = await createBackup();

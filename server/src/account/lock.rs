@@ -37,6 +37,12 @@ impl LockedAccount {
         self.revision
     }
 
+    pub fn allocate_revisions(&mut self, revision_count: usize) -> Vec<i64> {
+        (0..revision_count)
+            .map(|_| self.allocate_revision())
+            .collect()
+    }
+
     /// Stores the counters, commits, and notifies the account's devices.
     pub async fn commit(mut self) -> sqlx::Result<()> {
         sqlx::query!(

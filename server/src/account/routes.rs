@@ -6,7 +6,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use super::{LockedAccount, User, find_user};
 use crate::auth::Session;
 use crate::error::{ApiError, ErrorResponse};
-use crate::media::schedule_account_media_deletion;
+use crate::media::discard_account_photos;
 use crate::state::AppState;
 use crate::sync::publish_change;
 
@@ -79,7 +79,7 @@ async fn delete_account(
     let mut account = LockedAccount::acquire(&state.pool, session.user_id)
         .await?
         .ok_or(ApiError::Unauthorized)?;
-    schedule_account_media_deletion(&mut account, state.clock.now()).await?;
+    discard_account_photos(&mut account, state.clock.now()).await?;
     sqlx::query!("DELETE FROM records WHERE user_id = $1", session.user_id)
         .execute(&mut *account.transaction)
         .await?;

@@ -10,7 +10,10 @@ mod upload;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub use deletion::{delete_due_media, schedule_account_media_deletion, schedule_media_deletion};
+pub use deletion::{
+    DeletionReason, delete_due_media, discard_account_photos, discard_photos,
+    discard_unreferenced_photos, schedule_media_deletion,
+};
 pub use photo::PhotoProcessor;
 pub use photo_key::get_stamp_id;
 pub use store::{MediaStore, PhotoListing};

@@ -1,5 +1,6 @@
 //! A photo key is `{stamp id}_{random id}`. The stamp id finds the record without another index,
 //! and the random id keeps an upload from overwriting a photo that is scheduled for deletion.
+//! The SQL function `get_stamp_id` parses the same format.
 
 use uuid::Uuid;
 

@@ -6,7 +6,6 @@ use actix_web::error::PayloadError;
 use actix_web::middleware::from_fn;
 use actix_web::{post, web};
 use anyhow::{Context, anyhow};
-use chrono::{DateTime, TimeDelta, Utc};
 use serde::Serialize;
 use sqlx::PgExecutor;
 use utoipa::ToSchema;
@@ -14,7 +13,7 @@ use uuid::Uuid;
 
 use super::body_limit::limit_body_size;
 use super::photo_key::generate_photo_key;
-use super::schedule_media_deletion;
+use super::{DeletionReason, discard_photos, schedule_media_deletion};
 use crate::account::LockedAccount;
 use crate::auth::Session;
 use crate::error::{ApiError, ErrorResponse};
@@ -25,8 +24,6 @@ const MAX_TEXT_FIELD_BYTES: usize = 1024;
 /// Leaves room for `stampId`, the boundaries and the part headers.
 const MAX_FORM_BYTES: usize = MAX_PHOTO_BYTES + 16 * 1024;
 const MAX_PHOTOS_PER_ACCOUNT: i64 = 50_000;
-/// The time after which a stored photo without a committed key counts as orphaned.
-const UPLOAD_COMMIT_TIMEOUT: TimeDelta = TimeDelta::hours(1);
 const PHOTO_TOO_LARGE: ApiError = ApiError::PayloadTooLarge {
     subject: "file",
     max_bytes: MAX_PHOTO_BYTES,
@@ -88,22 +85,24 @@ pub async fn upload_photo(
 
     // Queue the deletion before writing, so that no failure from here on leaves an orphan.
     let photo_key = generate_photo_key(stamp_id);
-    let orphaned_at = state.clock.now() + UPLOAD_COMMIT_TIMEOUT;
-    let photo_keys = std::slice::from_ref(&photo_key);
-    schedule_media_deletion(&state.pool, user_id, photo_keys, orphaned_at).await?;
+    let schedule_deletion = |reason| {
+        let photo_keys = std::slice::from_ref(&photo_key);
+        schedule_media_deletion(&state.pool, user_id, photo_keys, reason, state.clock.now())
+    };
+    schedule_deletion(DeletionReason::Uncommitted).await?;
     state
         .media_store
         .put_photo(user_id, &photo_key, photo)
         .await?;
 
-    match commit_photo_key(&state, user_id, stamp_id, &photo_key, orphaned_at).await {
+    match commit_photo_key(&state, user_id, stamp_id, &photo_key).await {
         Ok(()) => Ok(web::Json(UploadResponse {
             photo_remote_key: photo_key,
         })),
         // After a database error the commit may still have succeeded, so the photo must stay.
         Err(error @ ApiError::Database(_)) => Err(error),
         Err(error) => {
-            schedule_media_deletion(&state.pool, user_id, photo_keys, state.clock.now()).await?;
+            schedule_deletion(DeletionReason::Discarded).await?;
             state.media_deletion_signal.notify_one();
             Err(error)
         }
@@ -137,19 +136,21 @@ async fn commit_photo_key(
     user_id: Uuid,
     stamp_id: Uuid,
     photo_key: &str,
-    orphaned_at: DateTime<Utc>,
 ) -> Result<(), ApiError> {
     let mut account = LockedAccount::acquire(&state.pool, user_id)
         .await?
         .ok_or(ApiError::Unauthorized)?;
     let replaced_key = check_upload_target(&mut *account.transaction, user_id, stamp_id).await?;
-    // A missing or rescheduled row means that the deletion job may have removed the objects.
+    // An epoch rotation during the upload has linked the photo already.
+    if replaced_key.as_deref() == Some(photo_key) {
+        return Ok(());
+    }
+    // A missing or discarded row means that the deletion job may have removed the objects.
     sqlx::query!(
-        "DELETE FROM media_deletions WHERE user_id = $1 AND photo_key = $2 AND due_at = $3
+        "DELETE FROM media_deletions WHERE user_id = $1 AND photo_key = $2 AND reason <> 'discarded'
          RETURNING due_at",
         user_id,
         photo_key,
-        orphaned_at,
     )
     .fetch_optional(&mut *account.transaction)
     .await?
@@ -164,8 +165,7 @@ async fn commit_photo_key(
     )
     .execute(&mut *account.transaction)
     .await?;
-    let (replaced_keys, now) = (replaced_key.as_slice(), state.clock.now());
-    schedule_media_deletion(&mut *account.transaction, user_id, replaced_keys, now).await?;
+    discard_photos(&mut account, replaced_key.as_slice(), state.clock.now()).await?;
     account.photo_count += i64::from(replaced_key.is_none());
     account.commit().await?;
     if replaced_key.is_some() {

@@ -1,25 +1,25 @@
 //! Recovery after PostgreSQL or the media store was restored from a backup.
 
-use std::collections::{BTreeSet, HashSet};
+use std::collections::{BTreeSet, HashMap, HashSet};
 
-use chrono::{DateTime, TimeDelta, Utc};
+use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::changes::publish_change_to_all_accounts;
+use super::relink::relink_account_photos;
 use crate::account::LockedAccount;
 use crate::media::{
-    MediaStore, PhotoListing, delete_due_media, get_stamp_id, schedule_media_deletion,
+    DeletionReason, MediaStore, PhotoListing, delete_due_media, get_stamp_id,
+    schedule_media_deletion,
 };
-
-/// A photo that the restored database does not know may be the last copy, so the operator has
-/// this long to restore a newer backup.
-const UNREFERENCED_PHOTO_RETENTION: TimeDelta = TimeDelta::days(30);
 
 #[derive(Default)]
 pub struct RotationReport {
     pub missing_photo_count: usize,
     pub unreferenced_photo_count: usize,
+    /// The unreferenced photos whose stamps the database holds.
+    pub relinked_photo_count: usize,
 }
 
 /// Makes the photo keys agree with the media store, then expires every cursor so that devices
@@ -51,8 +51,8 @@ pub async fn rotate_sync_epoch(
             reconcile_account(account, listing, now, &mut report).await?;
         } else {
             let photo_keys = Vec::from_iter(listing.all_keys);
-            let due_at = now + UNREFERENCED_PHOTO_RETENTION;
-            schedule_media_deletion(pool, user_id, &photo_keys, due_at).await?;
+            let reason = DeletionReason::Unreferenced;
+            schedule_media_deletion(pool, user_id, &photo_keys, reason, now).await?;
             report.unreferenced_photo_count += photo_keys.len();
         }
     }
@@ -75,7 +75,7 @@ async fn reconcile_account(
     report: &mut RotationReport,
 ) -> sqlx::Result<()> {
     let user_id = account.user_id;
-    let complete_keys = Vec::from_iter(listing.complete_keys);
+    let complete_keys = Vec::from_iter(listing.complete_keys.iter().cloned());
     let cleared = sqlx::query!(
         "UPDATE records SET photo_key = NULL
          WHERE user_id = $1 AND photo_key IS NOT NULL AND photo_key <> ALL($2)",
@@ -101,15 +101,21 @@ async fn reconcile_account(
         .collect();
     account.photo_count = referenced_keys.len() as i64;
 
-    let (purged_keys, unknown_keys): (Vec<String>, Vec<String>) = listing
-        .all_keys
-        .difference(&referenced_keys)
-        .cloned()
-        .partition(|key| get_stamp_id(key).is_some_and(|id| purged_ids.contains(&id)));
-    report.unreferenced_photo_count += purged_keys.len() + unknown_keys.len();
-    let retention_end = now + UNREFERENCED_PHOTO_RETENTION;
-    for (photo_keys, due_at) in [(purged_keys, now), (unknown_keys, retention_end)] {
-        schedule_media_deletion(&mut *account.transaction, user_id, &photo_keys, due_at).await?;
+    let mut keys_by_reason: HashMap<DeletionReason, Vec<String>> = HashMap::new();
+    for key in listing.all_keys.difference(&referenced_keys) {
+        let reason = if get_stamp_id(key).is_some_and(|id| purged_ids.contains(&id)) {
+            DeletionReason::Discarded
+        } else if listing.complete_keys.contains(key) {
+            DeletionReason::Unreferenced
+        } else {
+            DeletionReason::Incomplete
+        };
+        keys_by_reason.entry(reason).or_default().push(key.clone());
     }
+    for (reason, keys) in keys_by_reason {
+        schedule_media_deletion(&mut *account.transaction, user_id, &keys, reason, now).await?;
+        report.unreferenced_photo_count += keys.len();
+    }
+    report.relinked_photo_count += relink_account_photos(&mut account, now).await?;
     account.commit().await
 }

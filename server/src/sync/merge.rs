@@ -3,6 +3,8 @@
 use std::cmp::Ordering;
 use std::collections::HashMap;
 
+use uuid::Uuid;
+
 use super::record::{Record, RecordKey};
 use crate::account::LockedAccount;
 
@@ -20,7 +22,8 @@ pub enum MergeOutcome {
 pub struct BatchMerge {
     stored: HashMap<RecordKey, Record>,
     changed: HashMap<RecordKey, Record>,
-    /// The photos of the stamps that this push purged.
+    /// The stamps that this push purged, and their photos.
+    pub purged_stamp_ids: Vec<Uuid>,
     pub purged_photo_keys: Vec<String>,
 }
 
@@ -32,6 +35,7 @@ impl BatchMerge {
                 .map(|record| (record.get_key(), record))
                 .collect(),
             changed: HashMap::new(),
+            purged_stamp_ids: Vec::new(),
             purged_photo_keys: Vec::new(),
         }
     }
@@ -54,11 +58,12 @@ impl BatchMerge {
             }
             None => account.record_count += 1,
         }
-        if pushed.is_purged()
-            && let Some(photo_key) = pushed.photo_key.take()
-        {
-            account.photo_count -= 1;
-            self.purged_photo_keys.push(photo_key);
+        if pushed.is_purged() {
+            self.purged_stamp_ids.push(pushed.id);
+            if let Some(photo_key) = pushed.photo_key.take() {
+                account.photo_count -= 1;
+                self.purged_photo_keys.push(photo_key);
+            }
         }
         pushed.revision = account.allocate_revision();
         self.changed.insert(key, pushed);

@@ -1,4 +1,4 @@
-//! Record sync: push, pull, live updates, purging and epoch rotation.
+//! Record sync: push, pull, live updates, purging and recovery after a restore.
 
 mod changes;
 mod cursor;
@@ -10,6 +10,7 @@ mod purge;
 mod push;
 mod record;
 mod record_data;
+mod relink;
 mod repository;
 mod validation;
 
@@ -18,6 +19,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub use changes::{ChangeHub, ChangeListener, publish_change};
 pub use epoch::rotate_sync_epoch;
 pub use purge::purge_deleted_stamps;
+pub use relink::relink_photos;
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config

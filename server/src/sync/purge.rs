@@ -2,7 +2,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgPool;
 
 use crate::account::LockedAccount;
-use crate::media::schedule_media_deletion;
+use crate::media::{discard_photos, discard_unreferenced_photos};
 
 pub const RECENTLY_DELETED_RETENTION: TimeDelta = TimeDelta::days(30);
 
@@ -33,7 +33,7 @@ async fn purge_account_stamps(mut account: LockedAccount, now: DateTime<Utc>) ->
     .fetch_all(&mut *account.transaction)
     .await?;
     let ids: Vec<_> = stamps.iter().map(|stamp| stamp.id).collect();
-    let revisions: Vec<_> = stamps.iter().map(|_| account.allocate_revision()).collect();
+    let revisions = account.allocate_revisions(stamps.len());
     let photo_keys: Vec<_> = stamps
         .into_iter()
         .filter_map(|stamp| stamp.photo_key)
@@ -50,6 +50,7 @@ async fn purge_account_stamps(mut account: LockedAccount, now: DateTime<Utc>) ->
     .execute(&mut *account.transaction)
     .await?;
     account.photo_count -= photo_keys.len() as i64;
-    schedule_media_deletion(&mut *account.transaction, account.user_id, &photo_keys, now).await?;
+    discard_photos(&mut account, &photo_keys, now).await?;
+    discard_unreferenced_photos(&mut account, &ids, now).await?;
     account.commit().await
 }

@@ -12,7 +12,7 @@ use super::repository::{find_records, upsert_records};
 use crate::account::LockedAccount;
 use crate::auth::Session;
 use crate::error::{ApiError, ErrorCode, ErrorResponse};
-use crate::media::schedule_media_deletion;
+use crate::media::{discard_photos, discard_unreferenced_photos};
 use crate::state::AppState;
 
 const MAX_RECORDS_PER_PUSH: usize = 500;
@@ -136,16 +136,16 @@ async fn store_records(
         now,
     )
     .await?;
-    let photo_keys = &batch.purged_photo_keys;
-    schedule_media_deletion(&mut *account.transaction, user_id, photo_keys, now).await?;
+    discard_photos(&mut account, &batch.purged_photo_keys, now).await?;
+    discard_unreferenced_photos(&mut account, &batch.purged_stamp_ids, now).await?;
     account.commit().await?;
-    if !photo_keys.is_empty() {
+    if !batch.purged_stamp_ids.is_empty() {
         state.media_deletion_signal.notify_one();
     }
     Ok(())
 }
 
-/// Stops at the first record past the limit: a 2 MB array can have a million elements.
+/// Stops at the first record past the limit: a 2 MiB array can have a million elements.
 fn deserialize_batch<'de, D: Deserializer<'de>>(
     deserializer: D,
 ) -> Result<Vec<Box<RawValue>>, D::Error> {

@@ -14,6 +14,7 @@ mod jobs;
 mod login_code;
 mod media;
 mod oauth;
+mod photo_relink;
 mod pull;
 mod push;
 mod query_plans;

@@ -2,17 +2,13 @@ use chrono::TimeDelta;
 
 use crate::support::*;
 
-fn rotate_epoch(app: &TestApp) -> String {
-    run_command(&mut build_command(&app.variables, &["rotate-sync-epoch"])).unwrap()
-}
-
 #[tokio::test]
 async fn rotation_expires_cursors_and_keeps_records_and_photos() {
     let (app, client) = spawn_signed_in_app().await;
     let stamp = client.create_stamp_with_photo().await;
     let cursor = client.get_cursor().await;
 
-    rotate_epoch(&app);
+    app.rotate_epoch();
 
     client
         .pull_since(&cursor)
@@ -31,7 +27,7 @@ async fn rotation_prompts_connected_devices_to_pull() {
     let (app, client) = spawn_signed_in_app().await;
     let mut socket = client.subscribe_to_changes().await;
 
-    rotate_epoch(&app);
+    app.rotate_epoch();
 
     socket.expect_event("changed").await;
 }
@@ -58,7 +54,7 @@ async fn rotation_clears_the_key_of_a_photo_that_lost_a_file() {
     std::fs::remove_file(&app.list_media_files()[1]).unwrap();
     let intact = client.create_stamp_with_photo().await;
 
-    let output = rotate_epoch(&app);
+    let output = app.rotate_epoch();
 
     assert!(output.contains("missing photos: 1"), "output: {output}");
     let expected = replace_field(&damaged, "/data/photoRemoteKey", Value::Null);
@@ -82,7 +78,7 @@ async fn rotation_deletes_restored_photos_of_purged_stamps() {
         std::fs::write(path, encode_jpeg(8, 8)).unwrap();
     }
 
-    rotate_epoch(&app);
+    app.rotate_epoch();
 
     assert_eq!(app.list_media_files().len(), 0);
 }
@@ -98,7 +94,7 @@ async fn rotation_keeps_photos_that_the_database_does_not_know_for_thirty_days()
     app.execute_sql("DELETE FROM records; DELETE FROM users WHERE email LIKE 'kim@%'")
         .await;
 
-    rotate_epoch(&app);
+    app.rotate_epoch();
 
     app.advance_clock(TimeDelta::days(29));
     app.run_jobs().await;

@@ -13,7 +13,7 @@ use tokio::sync::oneshot;
 
 use super::database::TestDatabase;
 use super::smtp::SmtpListener;
-use super::{Client, Reply, Value, json, wait_until};
+use super::{Client, Reply, Value, build_command, json, run_command, wait_until};
 
 pub const EMAIL: &str = "sam@example.com";
 pub const OTHER_EMAIL: &str = "kim@example.com";
@@ -115,6 +115,11 @@ impl TestApp {
 
     pub async fn run_jobs(&self) {
         stamplet_server::jobs::run_jobs(&self.instance.state).await;
+    }
+
+    /// Runs `rotate-sync-epoch` and returns its output.
+    pub fn rotate_epoch(&self) -> String {
+        run_command(&mut build_command(&self.variables, &["rotate-sync-epoch"])).unwrap()
     }
 
     pub async fn request_code(&self, email: &str) -> Reply {
