@@ -362,7 +362,7 @@ export interface components {
          * @description The machine-readable cause of a failed request or a rejected record.
          * @enum {string}
          */
-        ErrorCode: "invalid_request" | "invalid_email" | "invalid_code" | "invalid_record" | "unauthorized" | "payment_required" | "quota_exceeded" | "not_found" | "cursor_expired" | "payload_too_large" | "unsupported_media_type" | "image_too_large" | "rate_limited" | "internal_error" | "email_unavailable" | "service_unavailable";
+        ErrorCode: "invalid_request" | "invalid_email" | "invalid_code" | "invalid_record" | "unauthorized" | "payment_required" | "quota_exceeded" | "not_found" | "request_timeout" | "cursor_expired" | "payload_too_large" | "unsupported_media_type" | "image_too_large" | "rate_limited" | "internal_error" | "email_unavailable" | "service_unavailable";
         ErrorDetail: {
             code: components["schemas"]["ErrorCode"];
             message: string;

@@ -1,4 +1,5 @@
 use std::net::SocketAddr;
+use std::time::Duration;
 
 use actix_cors::Cors;
 use actix_web::dev::Server;
@@ -11,6 +12,7 @@ use tokio_util::sync::CancellationToken;
 use tracing_actix_web::TracingLogger;
 use utoipa_actix_web::AppExt;
 
+use crate::body_timeout::enforce_body_timeout;
 use crate::connection::{KEEP_ALIVE_TIMEOUT, WRITE_BUFFER_BYTES, close_after_large_request};
 use crate::database::connect_database;
 use crate::jobs::schedule_jobs;
@@ -48,10 +50,13 @@ impl Application {
             shutdown: CancellationToken::new(),
         });
         let change_listener = ChangeListener::connect(&state.pool).await?;
-        let (server, address) =
-            bind_server(state.clone(), settings.bind_address, settings.cors_origins).with_context(
-                || format!("cannot listen on BIND_ADDRESS {}", settings.bind_address),
-            )?;
+        let (server, address) = bind_server(
+            state.clone(),
+            settings.bind_address,
+            settings.body_timeout,
+            settings.cors_origins,
+        )
+        .with_context(|| format!("cannot listen on BIND_ADDRESS {}", settings.bind_address))?;
         Ok(Self {
             address,
             state,
@@ -81,6 +86,7 @@ impl Application {
 fn bind_server(
     state: web::Data<AppState>,
     bind_address: SocketAddr,
+    body_timeout: Duration,
     cors_origins: Vec<String>,
 ) -> std::io::Result<(Server, SocketAddr)> {
     let shutdown = state.shutdown.clone();
@@ -90,6 +96,9 @@ fn bind_server(
             .into_utoipa_app()
             .configure(configure_routes)
             .into_app()
+            .wrap(from_fn(move |request, next| {
+                enforce_body_timeout(body_timeout, request, next)
+            }))
             .wrap(from_fn(close_after_large_request))
             .wrap(build_default_headers())
             .wrap(build_cors(&cors_origins))

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use actix_web::http::{StatusCode, header};
 use actix_web::{HttpResponse, ResponseError};
 use serde::Serialize;
@@ -17,6 +19,7 @@ pub enum ErrorCode {
     PaymentRequired,
     QuotaExceeded,
     NotFound,
+    RequestTimeout,
     CursorExpired,
     PayloadTooLarge,
     UnsupportedMediaType,
@@ -57,6 +60,8 @@ pub enum ApiError {
     QuotaExceeded(String),
     #[error("{0} not found")]
     NotFound(&'static str),
+    #[error("no data of the request body arrived for {} seconds", .0.as_secs())]
+    RequestTimeout(Duration),
     #[error("the cursor in since has expired; pull again without it")]
     CursorExpired,
     #[error("{subject} must be at most {max_bytes} bytes")]
@@ -91,6 +96,7 @@ impl ApiError {
             Self::PaymentRequired => (Status::PAYMENT_REQUIRED, Code::PaymentRequired),
             Self::QuotaExceeded(_) => (Status::FORBIDDEN, Code::QuotaExceeded),
             Self::NotFound(_) => (Status::NOT_FOUND, Code::NotFound),
+            Self::RequestTimeout(_) => (Status::REQUEST_TIMEOUT, Code::RequestTimeout),
             Self::CursorExpired => (Status::GONE, Code::CursorExpired),
             Self::PayloadTooLarge { .. } => (Status::PAYLOAD_TOO_LARGE, Code::PayloadTooLarge),
             Self::UnsupportedMediaType(_) => {

@@ -4,6 +4,7 @@ pub mod account;
 pub mod application;
 pub mod auth;
 pub mod billing;
+mod body_timeout;
 mod connection;
 pub mod database;
 pub mod error;

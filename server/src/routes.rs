@@ -34,7 +34,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     info(
         title = "Stamplet API",
         description = "Accounts, record sync, photo storage and membership. Every route that \
-            takes a bearer token answers 401 with an ErrorResponse when the token is refused."
+            takes a bearer token answers 401 with an ErrorResponse when the token is refused, \
+            and every route that takes a body answers 408 when the body stalls."
     ),
     security(("bearer" = []))
 )]

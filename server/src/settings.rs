@@ -1,5 +1,7 @@
 use std::collections::HashMap;
 use std::net::{IpAddr, SocketAddr};
+use std::num::NonZeroU64;
+use std::time::Duration;
 
 use anyhow::{Context, Result, ensure};
 use lettre::message::Mailbox;
@@ -16,6 +18,7 @@ pub struct Settings {
     pub mailer: Mailer,
     pub media_store: MediaStore,
     pub bind_address: SocketAddr,
+    pub body_timeout: Duration,
     pub redirect_uris: Vec<String>,
     pub cors_origins: Vec<String>,
     pub trusted_proxies: Vec<IpAddr>,
@@ -31,6 +34,11 @@ impl Settings {
             media_store: environment.read_media_store()?,
             bind_address: environment
                 .read_optional("BIND_ADDRESS", "127.0.0.1:8080", |text| Ok(text.parse()?))?,
+            body_timeout: environment.read_optional(
+                "REQUEST_BODY_TIMEOUT_SECONDS",
+                "30",
+                parse_seconds,
+            )?,
             redirect_uris: environment.read_list(
                 "AUTH_REDIRECT_URIS",
                 "stamplet://sign-in",
@@ -96,6 +104,13 @@ impl Environment {
         let value = self.0.get(name)?.trim();
         (!value.is_empty()).then_some(value)
     }
+}
+
+fn parse_seconds(text: &str) -> Result<Duration> {
+    let seconds: NonZeroU64 = text
+        .parse()
+        .with_context(|| format!("expected a positive integer, got {text:?}"))?;
+    Ok(Duration::from_secs(seconds.get()))
 }
 
 fn parse_redirect_uri(text: &str) -> Result<String> {

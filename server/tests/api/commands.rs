@@ -46,6 +46,7 @@ async fn invalid_setting_stops_the_server_and_is_named_without_its_secret() {
         ("MEDIA_STORE_URL", "file://relative/path"),
         ("BIND_ADDRESS", "8080"),
         ("BIND_ADDRESS", used_address),
+        ("REQUEST_BODY_TIMEOUT_SECONDS", "0"),
         ("AUTH_REDIRECT_URIS", "sign-in"),
         ("CORS_ALLOWED_ORIGINS", "*"),
         ("TRUSTED_PROXIES", "proxy"),

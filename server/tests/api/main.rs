@@ -5,6 +5,7 @@
 
 mod account;
 mod billing;
+mod body_timeout;
 mod commands;
 mod concurrency;
 mod events;
