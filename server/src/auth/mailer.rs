@@ -1,8 +1,11 @@
+use std::net::IpAddr;
 use std::time::Duration;
 
+use anyhow::ensure;
 use askama::Template;
 use lettre::message::{Mailbox, MultiPart};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
+use url::Url;
 
 use super::EmailAddress;
 use super::login_code::CODE_LIFETIME;
@@ -31,6 +34,7 @@ pub struct Mailer {
 
 impl Mailer {
     pub fn new(smtp_url: &str, sender: Mailbox) -> anyhow::Result<Self> {
+        check_password_encryption(&Url::parse(smtp_url)?)?;
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)?.build();
         Ok(Self { transport, sender })
     }
@@ -70,4 +74,20 @@ impl Mailer {
             .subject(format!("{code} is your Stamplet code"))
             .multipart(MultiPart::alternative_plain_html(text, html))?)
     }
+}
+
+/// lettre logs in without TLS on a plain `smtp://` URL, and also with `tls=opportunistic` if the
+/// server does not offer STARTTLS.
+fn check_password_encryption(url: &Url) -> anyhow::Result<()> {
+    let requires_tls = url.scheme() == "smtps" || url.query() == Some("tls=required");
+    let host = url.host_str().unwrap_or_default().trim_matches(['[', ']']);
+    let is_loopback = host == "localhost"
+        || host
+            .parse()
+            .is_ok_and(|address: IpAddr| address.is_loopback());
+    ensure!(
+        url.password().is_none() || requires_tls || is_loopback,
+        "a URL with a password must use smtps:// or ?tls=required, unless its host is loopback"
+    );
+    Ok(())
 }

@@ -24,6 +24,7 @@ mod record_validation;
 mod restore;
 mod robustness;
 mod session;
+mod smtp_url;
 mod support;
 mod text_validation;
 mod upload_limits;
