@@ -567,6 +567,11 @@ export interface components {
             id: string;
             locationPostmark: boolean;
             onboardingDone: boolean;
+            /**
+             * Format: uuid
+             * @description Changes when the server is restored from a backup, which can revert the settings.
+             */
+            syncEpoch: string;
         };
         VerificationRequest: {
             /** @description Six digits. Spaces and hyphens are ignored. */

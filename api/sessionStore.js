@@ -9,6 +9,7 @@ import {
 import { createStore } from "../utils/store";
 import { deleteAccount, fetchAccount, patchAccount, refreshToken, revokeSession } from "./account";
 import { createApiClient } from "./client";
+import { resendRevertedSettings, saveSyncedUser } from "./restoredSettings";
 
 const CACHED_USER_KEY = "session.user";
 const PENDING_CHANGES_KEY = "pendingAccountChanges";
@@ -197,16 +198,17 @@ export function createSessionStore(services) {
     async syncAccount(signal) {
       const activeSession = session;
       const { apiClient, pendingChanges } = activeSession;
-      const user = await (pendingChanges
+      const serverUser = await (pendingChanges
         ? patchAccount(apiClient, pendingChanges, signal)
         : fetchAccount(apiClient, signal));
+      const user = await resendRevertedSettings(activeSession, serverUser, signal);
       if (session !== activeSession) {
         return;
       }
       if (session.pendingChanges === pendingChanges) {
         session.pendingChanges = null;
       }
-      await saveUser(user);
+      await Promise.all([saveUser(user), saveSyncedUser(session.accountStorage, user)]);
       await refreshTokenDaily(activeSession, signal);
     }
   };

@@ -38,7 +38,8 @@ describe.each(BACKENDS)("accounts on %s", (_, startServer) => {
         authSubject: email,
         createdAt: expect.any(String),
         locationPostmark: false,
-        onboardingDone: false
+        onboardingDone: false,
+        syncEpoch: expect.any(String)
       }
     });
     expect(secondResponse).toMatchObject({
@@ -53,6 +54,17 @@ describe.each(BACKENDS)("accounts on %s", (_, startServer) => {
     const { body } = await client.sendJson("GET", "/account");
 
     expect(body).toEqual({ ...client.user, onboardingDone: true });
+  });
+
+  test("returns the backup's settings in a new sync epoch after a restore", async () => {
+    const restoreBackup = await backend.server.createBackup(client.user);
+    await client.sendJson("PATCH", "/account", { onboardingDone: true });
+
+    await restoreBackup();
+
+    const { body } = await client.sendJson("GET", "/account");
+    expect(body.onboardingDone).toBe(false);
+    expect(body.syncEpoch).not.toBe(client.user.syncEpoch);
   });
 
   test("keeps both tokens of a refreshed session valid until it is revoked", async () => {

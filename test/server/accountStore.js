@@ -33,6 +33,7 @@ export function createAccountStore(clock) {
     };
     const account = { user, trialExpiresAt: null };
     account.recordStore = createRecordStore(user.id, () => notifyDevices(account));
+    user.syncEpoch = account.recordStore.getEpoch();
     return account;
   }
 
@@ -79,6 +80,16 @@ export function createAccountStore(clock) {
       }
       codesByEmail.delete(normalizeEmail(email));
       return signIn(email);
+    },
+
+    /** Returns the function that restores the present state of `account` and rotates its epoch. */
+    createBackup(account) {
+      const { user, recordStore } = account;
+      const restoreRecords = recordStore.createBackup();
+      return () => {
+        restoreRecords();
+        account.user = { ...user, syncEpoch: recordStore.getEpoch() };
+      };
     },
 
     deleteAccount(account) {

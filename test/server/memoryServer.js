@@ -97,7 +97,7 @@ export function createMemoryServer(clock) {
     getAccount: accounts.getAccount,
     getSentCode: accounts.getSentCode,
     countPhotos: (user) => getRecordStore(user).countPhotos(),
-    createBackup: (user) => getRecordStore(user).createBackup(),
+    createBackup: (user) => accounts.createBackup(accounts.getAccount(user.authSubject)),
 
     configure(changes) {
       modes = { ...modes, ...changes };

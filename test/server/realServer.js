@@ -68,7 +68,8 @@ export async function startRealServer() {
         await replaceRows("records", user, recordsJson);
         await postgres.query(
           `UPDATE users SET revision = backup.revision, record_count = backup.record_count,
-             photo_count = backup.photo_count
+             photo_count = backup.photo_count, location_postmark = backup.location_postmark,
+             onboarding_done = backup.onboarding_done
            FROM json_populate_recordset(NULL::users, $1) AS backup WHERE users.id = backup.id`,
           [userJson]
         );

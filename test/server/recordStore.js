@@ -106,6 +106,7 @@ export function createRecordStore(userId, onChange) {
     },
 
     listRecords: () => [...entries.values()].map(convertEntryToWire),
+    getEpoch: () => epoch,
     countPhotos: () => media.size,
 
     /** Returns the function that restores the present state and rotates the epoch. */

@@ -17,14 +17,17 @@ pub struct User {
     created_at: Timestamp,
     location_postmark: bool,
     onboarding_done: bool,
+    /// Changes when the server is restored from a backup, which can revert the settings.
+    sync_epoch: Uuid,
 }
 
 /// Fails with `Unauthorized` if the account was deleted after the request was authenticated.
 pub async fn find_user(pool: &PgPool, user_id: Uuid) -> Result<User, ApiError> {
     sqlx::query_as!(
         User,
-        "SELECT id, email AS auth_subject, created_at, location_postmark, onboarding_done
-         FROM users WHERE id = $1",
+        "SELECT id, email AS auth_subject, created_at, location_postmark, onboarding_done,
+                epoch AS sync_epoch
+         FROM users, sync_epoch WHERE id = $1",
         user_id,
     )
     .fetch_optional(pool)

@@ -13,6 +13,7 @@ async fn first_sign_in_creates_the_user() {
         "id": body["user"]["id"], "authSubject": EMAIL,
         "createdAt": app.get_time_after(TimeDelta::zero()),
         "locationPostmark": false, "onboardingDone": false,
+        "syncEpoch": body["user"]["syncEpoch"],
     });
     assert_eq!(body["user"], expected_user);
     assert_eq!(
