@@ -1,5 +1,6 @@
 import { MAX_PHOTO_SIDE_PX, THUMBNAIL_SIDE_PX } from "../constants/limits";
 import { listStampIdsDeletedSince, mergeRecords } from "../db/mergeRecords";
+import { listStampFiles } from "../db/syncPhotos";
 import { hasJpegMetadata } from "../photos/jpegMetadata";
 import { renderScaledJpeg } from "../photos/photoProcessing";
 import { buildPhotoPaths } from "../utils/photoPaths";
@@ -36,14 +37,29 @@ async function readArchive(file, signal) {
   const rootPath = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
   const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
   const photoEntries = new Map();
-  for (const [stampId, path] of photoPaths) {
-    const entry = entriesByPath.get(rootPath + path);
+  for (const { id } of records.filter(({ type }) => type === "stamp")) {
+    const entry = photoPaths.has(id) && entriesByPath.get(rootPath + photoPaths.get(id));
     if (entry) {
       validateZipEntry(entry, MAX_PHOTO_BYTES);
-      photoEntries.set(stampId, entry);
+      photoEntries.set(id, entry);
     }
   }
   return { records, photoEntries };
+}
+
+/**
+ * Deletes each photo of `stampIds` that no row refers to. An import whose process was killed leaves
+ * such files, and the last one can be truncated or lack its thumbnail.
+ */
+function deleteUncommittedPhotos(database, photoStorage, stampIds) {
+  // The write queue keeps sync from committing a download between the query and the deletion.
+  return database.write(async (transaction) => {
+    const stamps = await listStampFiles(transaction, stampIds);
+    const committedIds = new Set(stamps.filter((stamp) => stamp.photoLocalUri).map(({ id }) => id));
+    for (const stampId of stampIds.filter((id) => !committedIds.has(id))) {
+      await photoStorage.deleteFile(buildPhotoPaths(database.userId, stampId).photoLocalUri);
+    }
+  });
 }
 
 async function calculateRequiredBytes(photoStorage, userId, photoEntries) {
@@ -81,6 +97,7 @@ export async function importDiary(services, database, file, options) {
   const { signal, onProgress, confirmRestore } = options;
   const { photoStorage, sharing } = services;
   const { records, photoEntries } = await readArchive(file, signal);
+  await deleteUncommittedPhotos(database, photoStorage, [...photoEntries.keys()]);
   requireFreeSpace(
     await calculateRequiredBytes(photoStorage, database.userId, photoEntries),
     await sharing.getFreeBytes()

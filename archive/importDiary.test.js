@@ -8,6 +8,7 @@ import { getStamp } from "../db/stampQueries";
 import { deleteStamps, purgeStamps, updateStamps } from "../db/stamps";
 import { listWallItems } from "../db/walls";
 import {
+  buildTestJpeg,
   createFullDiary,
   editArchive,
   editManifest,
@@ -17,6 +18,8 @@ import {
 } from "../test/helpers/archives";
 import { createTestDiary } from "../test/helpers/diary";
 import { drawQuadrants, encodeJpegWithGps } from "../test/helpers/images";
+
+const FIRST_PHOTO_PATH = "photos/2027/2027-03-14.jpg";
 
 let source;
 let target;
@@ -29,6 +32,14 @@ beforeEach(async () => {
 
 async function readPhoto(diary, stampId) {
   return Buffer.from(await diary.services.photoStorage.readBytes(getPhotoPath(diary, stampId)));
+}
+
+function removeFirstPhoto() {
+  return editArchive(archive, (files) => delete files[FIRST_PHOTO_PATH]);
+}
+
+function replaceFirstPhoto(bytes) {
+  return editArchive(archive, (files) => Object.assign(files, { [FIRST_PHOTO_PATH]: bytes }));
 }
 
 function renameEntries(renamePath) {
@@ -139,10 +150,63 @@ test("restores the missing file of a stamp that the diary has", async () => {
   expect(await readPhoto(source, stampId)).toEqual(photo);
 });
 
-test("imports a stamp whose photo is absent, and reports it", async () => {
-  const incomplete = editArchive(archive, (files) => delete files["photos/2027/2027-03-14.jpg"]);
+describe("after the process was killed during an import", () => {
+  let stampId;
+  let photo;
+  beforeEach(async () => {
+    [stampId] = source.stampIds;
+    photo = await readPhoto(source, stampId);
+  });
 
-  const summary = await importArchive(target, incomplete);
+  const writeUncommittedPhoto = (bytes) =>
+    target.services.photoStorage.writeBytes(getPhotoPath(target, stampId), bytes);
+
+  test("replaces a truncated photo", async () => {
+    await writeUncommittedPhoto(photo.subarray(0, 20));
+
+    await importArchive(target, archive);
+
+    expect(await readPhoto(target, stampId)).toEqual(photo);
+  });
+
+  test("renders the thumbnail that was not written", async () => {
+    await writeUncommittedPhoto(photo);
+
+    await importArchive(target, archive);
+
+    expect((await getStamp(target.database, stampId)).thumbnailLocalUri).not.toBeNull();
+  });
+
+  test("keeps a photo that the archive cannot replace", async () => {
+    await writeUncommittedPhoto(photo);
+
+    await importArchive(target, removeFirstPhoto());
+
+    expect(await readPhoto(target, stampId)).toEqual(photo);
+  });
+});
+
+test("keeps the photo of a stamp that the diary has", async () => {
+  const photo = await readPhoto(source, source.stampIds[0]);
+
+  await importArchive(source, replaceFirstPhoto(buildTestJpeg("another photo")));
+
+  expect(await readPhoto(source, source.stampIds[0])).toEqual(photo);
+});
+
+test("ignores a photo whose key is not a stamp of the archive", async () => {
+  const hasFile = jest.spyOn(target.services.photoStorage, "hasFile");
+  const editedArchive = editManifest(archive, ({ photos }) => {
+    photos["../../other"] = FIRST_PHOTO_PATH;
+  });
+
+  await importArchive(target, editedArchive);
+
+  expect(hasFile).not.toHaveBeenCalledWith(expect.stringContaining(".."));
+});
+
+test("imports a stamp whose photo is absent, and reports it", async () => {
+  const summary = await importArchive(target, removeFirstPhoto());
 
   expect(summary).toMatchObject({ addedStampCount: 2, missingPhotoCount: 1 });
 });
@@ -207,7 +271,7 @@ describe("stamps deleted since the export", () => {
     expect(await getStamp(source.database, stampId)).toBeNull();
   });
 
-  test("are restored  with an updatedAt that beats the deletion", async () => {
+  test("are restored with an updatedAt that beats the deletion", async () => {
     const getUpdatedAt = async () =>
       (await source.database.getRow("SELECT * FROM stamps WHERE id = ?", [stampId])).updated_at;
     const deletionTime = await getUpdatedAt();
@@ -217,19 +281,19 @@ describe("stamps deleted since the export", () => {
     expect(await getUpdatedAt()).toBeGreaterThan(deletionTime);
   });
 
-  test("are restored  with their latest caption", async () => {
+  test("are restored with their latest caption", async () => {
     await importArchive(source, archive, { confirmRestore });
 
     expect((await getStamp(source.database, stampId)).caption).toBe("Edited later");
   });
 
-  test("are restored  on their walls", async () => {
+  test("are restored on their walls", async () => {
     await importArchive(source, archive, { confirmRestore });
 
     expect(await listWallItems(source.database, source.wallId)).toHaveLength(2);
   });
 
-  test("are restored  with their photo after a purge", async () => {
+  test("are restored with their photo after a purge", async () => {
     const photo = await readPhoto(source, stampId);
     await purgeStamps(source.database, [stampId]);
     await source.services.photoStorage.deleteFile(getPhotoPath(source, stampId));
@@ -242,11 +306,8 @@ describe("stamps deleted since the export", () => {
 
 test("stores a replaced photo without its GPS tags", async () => {
   const taggedBytes = await encodeJpegWithGps(drawQuadrants(64, 64));
-  const editedArchive = editArchive(archive, (files) => {
-    files["photos/2027/2027-03-14.jpg"] = taggedBytes;
-  });
 
-  await importArchive(target, editedArchive);
+  await importArchive(target, replaceFirstPhoto(taggedBytes));
 
   expect(taggedBytes.includes("Exif")).toBe(true);
   expect((await readPhoto(target, source.stampIds[0])).includes("Exif")).toBe(false);
