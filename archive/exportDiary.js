@@ -4,6 +4,7 @@ import { getCurrentDayDate, getYearOfDate } from "../utils/dates";
 import { ArchiveError, requireFreeSpace, throwIfCancelled } from "./archiveError";
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT, MAX_MANIFEST_BYTES } from "./archiveLimits";
 import { writeDiaryPage } from "./diaryPage";
+import { isCompleteJpeg } from "./jpegValidation";
 import { MANIFEST_PATH, writeManifest } from "./manifest";
 import { createZipWriter } from "./zipWriter";
 
@@ -48,7 +49,7 @@ async function validateArchiveSize(sharing, records, photos) {
   requireFreeSpace(estimatedBytes, await sharing.getFreeBytes());
 }
 
-async function writeEntries(services, database, zip, plan, { signal, onProgress }) {
+async function writeTextEntries(services, database, zip, plan, { signal }) {
   const { records, photos, exportedAt, exportDayDate } = plan;
   const photoPaths = new Map(photos.map(({ id, archivePath }) => [id, archivePath]));
   await zip.addTextEntry(MANIFEST_PATH, (writeText) =>
@@ -64,12 +65,35 @@ async function writeEntries(services, database, zip, plan, { signal, onProgress 
       writeText(text);
     })
   );
-  for (const [completedCount, { localPath, archivePath }] of photos.entries()) {
+}
+
+/** Resolves to null if the file is corrupt, or if a purge has erased it since it was planned. */
+async function readIntactPhoto(photoStorage, localPath) {
+  try {
+    const bytes = await photoStorage.readBytes(localPath);
+    return isCompleteJpeg(bytes) ? bytes : null;
+  } catch (error) {
+    if (await photoStorage.hasFile(localPath)) {
+      throw error;
+    }
+    return null;
+  }
+}
+
+/** Resolves to the set of the stamp ids whose photo was written. */
+async function writePhotoEntries(photoStorage, zip, photos, { signal, onProgress }) {
+  const exportedIds = new Set();
+  for (const [completedCount, { id, localPath, archivePath }] of photos.entries()) {
     onProgress?.({ completedCount, totalCount: photos.length });
-    zip.addStoredEntry(archivePath, await services.photoStorage.readBytes(localPath));
+    // Import accepts an absent photo, but one corrupt photo makes it refuse the whole archive.
+    const bytes = await readIntactPhoto(photoStorage, localPath);
+    if (bytes !== null) {
+      zip.addStoredEntry(archivePath, bytes);
+      exportedIds.add(id);
+    }
     throwIfCancelled(signal);
   }
-  zip.finish();
+  return exportedIds;
 }
 
 /**
@@ -95,22 +119,19 @@ export async function exportDiary(services, database, options = {}) {
     requireAtMost("archive size", size, MAX_ARCHIVE_BYTES);
     file.writeBytes(bytes);
   }, exportedAt);
+  let exportedIds;
   try {
-    await writeEntries(
-      services,
-      database,
-      zip,
-      { records, photos, exportedAt, exportDayDate },
-      options
-    );
+    const plan = { records, photos, exportedAt, exportDayDate };
+    await writeTextEntries(services, database, zip, plan, options);
+    exportedIds = await writePhotoEntries(services.photoStorage, zip, photos, options);
+    zip.finish();
   } catch (error) {
     file.discard();
     throw error;
   }
 
-  const exportedIds = new Set(photos.map(({ id }) => id));
   const missingPhotoDates = stamps
     .filter(({ id }) => !exportedIds.has(id))
     .map(({ dayDate }) => dayDate);
-  return { uri: file.finish(), fileName, size, photoCount: photos.length, missingPhotoDates };
+  return { uri: file.finish(), fileName, size, photoCount: exportedIds.size, missingPhotoDates };
 }

@@ -4,6 +4,7 @@ import {
   createFullDiary,
   exportArchive,
   getPhotoPath,
+  importArchive,
   readArchiveText
 } from "../test/helpers/archives";
 import { createTestDiary } from "../test/helpers/diary";
@@ -59,6 +60,50 @@ test("reports the day of a photo that is not on the device", async () => {
   await diary.services.photoStorage.deleteFile(getPhotoPath(diary, diary.stampIds[0]));
 
   expect(await runExport()).toMatchObject({ photoCount: 1, missingPhotoDates: ["2027-03-14"] });
+});
+
+test("reports the day of a photo that is erased during the export", async () => {
+  const onProgress = () =>
+    diary.services.photoStorage.deleteFile(getPhotoPath(diary, diary.stampIds[1]));
+
+  const result = await runExport({ onProgress });
+
+  expect(result).toMatchObject({ photoCount: 1, missingPhotoDates: ["2027-03-14"] });
+});
+
+describe("with a corrupt photo on the device", () => {
+  beforeEach(() =>
+    diary.services.photoStorage.writeBytes(getPhotoPath(diary, diary.stampIds[0]), Buffer.alloc(0))
+  );
+
+  test("reports its day", async () => {
+    expect(await runExport()).toMatchObject({ photoCount: 1, missingPhotoDates: ["2027-03-14"] });
+  });
+
+  test("writes an archive that import accepts", async () => {
+    const summary = await importArchive(await createTestDiary(), await exportArchive(diary));
+
+    expect(summary).toMatchObject({ addedStampCount: 2, addedPhotoCount: 1 });
+  });
+});
+
+test("writes each photo before it reads the next", async () => {
+  const { photoStorage, sharing } = diary.services;
+  const { readBytes } = photoStorage;
+  const { createFile } = sharing;
+  let operations = "";
+  photoStorage.readBytes = (path) => {
+    operations += "read ";
+    return readBytes(path);
+  };
+  sharing.createFile = (fileName) => ({
+    ...createFile(fileName),
+    writeBytes: () => (operations += "write ")
+  });
+
+  await runExport();
+
+  expect(operations).toMatch(/read (write )+read (write )+$/);
 });
 
 test("reports progress before each photo", async () => {

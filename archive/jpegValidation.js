@@ -16,7 +16,7 @@ function readLongSide(bytes) {
 }
 
 // Scan data contains neither marker, so the file is complete if an end marker follows the last scan.
-function isComplete(bytes) {
+function hasEndMarker(bytes) {
   for (let offset = bytes.length - 2; offset >= 0; offset -= 1) {
     const marker = bytes[offset] === 0xff && bytes[offset + 1];
     if (marker === END_OF_IMAGE_MARKER || marker === START_OF_SCAN_MARKER) {
@@ -26,11 +26,15 @@ function isComplete(bytes) {
   return false;
 }
 
+export function isCompleteJpeg(bytes) {
+  return readLongSide(bytes) !== null && hasEndMarker(bytes);
+}
+
 export function validateJpeg(bytes, path) {
-  const longSide = readLongSide(bytes);
-  if (longSide === null || !isComplete(bytes)) {
+  if (!isCompleteJpeg(bytes)) {
     throw new ArchiveError("invalid_photo", `${path} must be a complete JPEG`, { path });
   }
+  const longSide = readLongSide(bytes);
   if (longSide > MAX_PHOTO_SIDE_PX) {
     throw new ArchiveError(
       "photo_too_large",
