@@ -5,27 +5,30 @@ import { useDialogs } from "../../contexts/DialogContext";
 import { addPage, deletePage, listPageElements, movePage } from "../../db/pages";
 import { useUndoHistory } from "./useUndoHistory";
 
+/** If the open page is deleted, the page that takes its index opens. */
+function useOpenPage(pageIds) {
+  // A page that was just added or restored can be requested before it is in `pageIds`.
+  const [requestedId, setRequestedId] = useState(null);
+  const [previous, setPrevious] = useState({ pageId: pageIds[0], pageIndex: 0 });
+  const pageId =
+    [requestedId, previous.pageId].find((id) => pageIds.includes(id)) ??
+    pageIds[Math.min(previous.pageIndex, pageIds.length - 1)];
+  const pageIndex = pageIds.indexOf(pageId);
+
+  if (pageIndex !== -1 && (pageId !== previous.pageId || pageIndex !== previous.pageIndex)) {
+    setPrevious({ pageId, pageIndex });
+  }
+  return { pageId, pageIndex, openPage: setRequestedId };
+}
+
 /** The open page of a scrapbook, the edits of its page list, and the undo history of the book. */
 export function useScrapbookPages(scrapbookId, pageIds) {
   const database = useDatabase();
   const { requestConfirmation } = useDialogs();
   const history = useUndoHistory();
-  const [position, setPosition] = useState({ pageId: pageIds[0], index: 0 });
-  // If the open page is deleted, the page that takes its index opens.
-  const pageId = pageIds.includes(position.pageId)
-    ? position.pageId
-    : pageIds[Math.min(position.index, pageIds.length - 1)];
-  const pageIndex = pageIds.indexOf(pageId);
+  const { pageId, pageIndex, openPage } = useOpenPage(pageIds);
 
   const runEdit = (operation) => history.runEdit(operation, pageId);
-
-  // A page that was just added or restored is not in `pageIds` yet.
-  function openPage(id) {
-    setPosition({
-      pageId: id,
-      index: Math.max(0, pageIds.includes(id) ? pageIds.indexOf(id) : pageIndex)
-    });
-  }
 
   async function appendPage() {
     const newPageId = database.createId();

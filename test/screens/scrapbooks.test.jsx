@@ -88,6 +88,39 @@ test("opens the Paywall instead of adding a page without an entitlement", async 
   expect(await listPageIds(diary.database, scrapbookId)).toEqual([pageId]);
 });
 
+describe("a scrapbook of four empty pages", () => {
+  async function choosePageAction(label) {
+    await pressControl("Scrapbook options");
+    await chooseMenuAction(label);
+  }
+
+  beforeEach(async () => {
+    for (let pageCount = 1; pageCount < 4; pageCount += 1) {
+      await addPage(diary.database, scrapbookId, diary.database.createId());
+    }
+  });
+
+  test("opens the last page after an added page is deleted", async () => {
+    await openScrapbook();
+    await pressControl("Add page");
+    await findButton("Page 5 of 5, open");
+
+    await choosePageAction("Delete page");
+
+    expect(await findButton("Page 4 of 4, open")).toBeOnTheScreen();
+  });
+
+  test("keeps the successor of a deleted page open when it moves", async () => {
+    await openScrapbook();
+    await choosePageAction("Delete page");
+    await findButton("Page 1 of 3, open");
+
+    await choosePageAction("Move page later");
+
+    expect(await findButton("Page 2 of 3, open")).toBeOnTheScreen();
+  });
+});
+
 describe("a page with a caption", () => {
   let caption;
 
