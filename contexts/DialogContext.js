@@ -9,6 +9,7 @@ export function DialogProvider({ children }) {
   const { waitUntilUnlocked } = useAppLock();
   const [dialog, setDialog] = useState(null);
   const isOpenRef = useRef(false);
+  const nextKeyRef = useRef(0);
 
   const dialogs = useMemo(() => {
     async function openDialog(Component, props, cancelResult) {
@@ -25,7 +26,8 @@ export function DialogProvider({ children }) {
           setDialog(null);
           resolve(result);
         }
-        setDialog({ Component, props: { ...props, onClosed } });
+        // One render can close a dialog and open the next, which must not inherit its state.
+        setDialog({ Component, key: nextKeyRef.current++, props: { ...props, onClosed } });
       });
     }
     return {
@@ -38,7 +40,7 @@ export function DialogProvider({ children }) {
   return (
     <DialogContext value={dialogs}>
       {children}
-      {dialog && <dialog.Component {...dialog.props} />}
+      {dialog && <dialog.Component key={dialog.key} {...dialog.props} />}
     </DialogContext>
   );
 }

@@ -101,6 +101,23 @@ describe("picking a photo", () => {
     expect(services.photoPicker.pickPhoto).not.toHaveBeenCalled();
   });
 
+  test("explains a denied camera permission after the confirmation of a second stamp", async () => {
+    const diary = await createTestDiary();
+    await addTestStamp(diary);
+    diary.services.photoPicker.requestCameraPermission.mockResolvedValue(false);
+    renderApp(diary.services);
+    await pressControl("Camera");
+
+    await pressControl("Add another");
+    // act() batches its updates, so one render both closes the first dialog and opens the second.
+    while (screen.queryByText("Add another")) {
+      await act(() => jest.advanceTimersByTimeAsync(1000));
+    }
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(await findHeading("Camera access is off")).toBeOnTheScreen();
+  });
+
   test("reports a picker failure", async () => {
     const { services } = await createTestDiary();
     services.photoPicker.pickPhoto.mockRejectedValue(new Error("Cannot load representation"));
