@@ -1,7 +1,14 @@
-import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore
+} from "react";
+import { useAccountSetting } from "../hooks/useAccountSetting";
 import { createAppLockStore } from "./appLockStore";
 import { useServices } from "./ServicesContext";
-import { useSession } from "./SessionContext";
 
 const SETTING_KEY = "isAppLockEnabled";
 
@@ -10,14 +17,13 @@ const AppLockContext = createContext(null);
 /** Renders `children` once the setting is read, so that a locked diary never shows first. */
 export function AppLockProvider({ children }) {
   const services = useServices();
-  const { accountStorage } = useSession();
+  const [storedIsEnabled, saveIsEnabled] = useAccountSetting(SETTING_KEY);
   const [store, setStore] = useState(null);
+  const value = useMemo(() => ({ store, saveIsEnabled }), [store, saveIsEnabled]);
 
-  useEffect(() => {
-    accountStorage
-      .getValue(SETTING_KEY)
-      .then((isEnabled) => setStore(createAppLockStore(services, isEnabled === true)));
-  }, [accountStorage, services]);
+  if (store === null && storedIsEnabled !== undefined) {
+    setStore(createAppLockStore(services, storedIsEnabled === true));
+  }
 
   useEffect(() => {
     if (!store) {
@@ -29,7 +35,7 @@ export function AppLockProvider({ children }) {
     return services.appState.subscribe(store.handleAppState);
   }, [services, store]);
 
-  return store && <AppLockContext value={store}>{children}</AppLockContext>;
+  return store && <AppLockContext value={value}>{children}</AppLockContext>;
 }
 
 /**
@@ -37,19 +43,17 @@ export function AppLockProvider({ children }) {
  * `waitUntilUnlocked()`.
  */
 export function useAppLock() {
-  const { runWithoutLocking, waitUntilUnlocked } = useContext(AppLockContext);
+  const { runWithoutLocking, waitUntilUnlocked } = useContext(AppLockContext).store;
   return { runWithoutLocking, waitUntilUnlocked };
 }
 
 /** Returns the lock's state, `unlockDiary()` and `setLockEnabled(isEnabled)`. */
 export function useAppLockState() {
-  const store = useContext(AppLockContext);
-  const { accountStorage } = useSession();
+  const { store, saveIsEnabled } = useContext(AppLockContext);
   const state = useSyncExternalStore(store.subscribe, store.getState);
 
   async function setLockEnabled(isEnabled) {
-    if (await store.authenticateOwner()) {
-      await accountStorage.setValue(SETTING_KEY, isEnabled);
+    if ((await store.authenticateOwner()) && (await saveIsEnabled(isEnabled))) {
       store.setEnabled(isEnabled);
     }
   }

@@ -1,35 +1,24 @@
-import { createContext, useContext, useEffect, useMemo, useState } from "react";
+import { createContext, useContext, useMemo } from "react";
 import ReminderScheduler from "../components/Reminder/ReminderScheduler";
+import { useAccountSetting } from "../hooks/useAccountSetting";
 import { DEFAULT_REMINDER } from "../utils/reminders";
-import { useSession } from "./SessionContext";
 
 const SETTING_KEY = "reminder";
 
 const ReminderContext = createContext(null);
 
 export function ReminderProvider({ children }) {
-  const { accountStorage } = useSession();
-  const [storedReminder, setStoredReminder] = useState(null);
-
-  useEffect(() => {
-    accountStorage
-      .getValue(SETTING_KEY)
-      .then((reminder) => setStoredReminder(reminder ?? DEFAULT_REMINDER));
-  }, [accountStorage]);
-
-  const value = useMemo(() => {
-    const reminder = storedReminder ?? DEFAULT_REMINDER;
-    async function updateReminder(changes) {
-      await accountStorage.setValue(SETTING_KEY, { ...reminder, ...changes });
-      setStoredReminder({ ...reminder, ...changes });
-    }
-    return { reminder, updateReminder };
-  }, [accountStorage, storedReminder]);
+  const [storedReminder, saveReminder] = useAccountSetting(SETTING_KEY);
+  const reminder = storedReminder ?? DEFAULT_REMINDER;
+  const value = useMemo(
+    () => ({ reminder, updateReminder: (changes) => saveReminder({ ...reminder, ...changes }) }),
+    [reminder, saveReminder]
+  );
 
   return (
     <ReminderContext value={value}>
       {children}
-      {storedReminder && <ReminderScheduler reminder={storedReminder} />}
+      {storedReminder !== undefined && <ReminderScheduler reminder={reminder} />}
     </ReminderContext>
   );
 }

@@ -45,9 +45,16 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
   }
 
   async function authenticateOwner() {
-    // Only the owner can remove the phone's passcode, and without one no prompt can succeed.
-    const hasPasscode = (await biometrics.getMethod()) !== null;
-    return !hasPasscode || runExternalTask(() => biometrics.authenticate("Unlock your diary"));
+    try {
+      // Only the owner can remove the phone's passcode, and without one no prompt can succeed.
+      const hasPasscode = (await biometrics.getMethod()) !== null;
+      return (
+        !hasPasscode || (await runExternalTask(() => biometrics.authenticate("Unlock your diary")))
+      );
+    } catch (error) {
+      console.warn("Authenticating the owner failed:", error);
+      return false;
+    }
   }
 
   async function unlockDiary() {
@@ -56,11 +63,13 @@ export function createAppLockStore({ biometrics, clock }, isEnabled) {
     }
   }
 
+  function isExemptFromLocking({ isExternalTask, startedAt }) {
+    // The elapsed time is negative if the device's clock was set back.
+    return isExternalTask && Math.abs(clock.now() - startedAt) <= MAX_EXTERNAL_TASK_MS;
+  }
+
   function handleForeground() {
-    const mustLock =
-      backgroundPeriod !== null &&
-      (!backgroundPeriod.isExternalTask ||
-        clock.now() - backgroundPeriod.startedAt > MAX_EXTERNAL_TASK_MS);
+    const mustLock = backgroundPeriod !== null && !isExemptFromLocking(backgroundPeriod);
     backgroundPeriod = null;
     updateState({ isObscured: false, isLocked: getState().isLocked || mustLock });
     if (mustLock) {

@@ -43,6 +43,16 @@ test("stays locked when authentication fails", async () => {
   expect(store.getState().isLocked).toBe(true);
 });
 
+test("stays locked when the system prompt rejects", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  biometrics.authenticate.mockRejectedValue(new Error("activity is unavailable"));
+  const store = createAppLockStore({ biometrics, clock }, true);
+
+  await store.unlockDiary();
+
+  expect(store.getState().isLocked).toBe(true);
+});
+
 test("unlocks when the phone no longer has a passcode", async () => {
   biometrics.getMethod.mockResolvedValue(null);
   biometrics.authenticate.mockResolvedValue(false);
@@ -81,6 +91,14 @@ test("locks after more than ten minutes in the camera", async () => {
   const store = await createUnlockedStore();
 
   await runCameraTask(store, 600_001);
+
+  expect(store.getState().isLocked).toBe(true);
+});
+
+test("locks when the clock was set back while the camera was open", async () => {
+  const store = await createUnlockedStore();
+
+  await runCameraTask(store, -3_600_000);
 
   expect(store.getState().isLocked).toBe(true);
 });

@@ -27,6 +27,19 @@ test("locks the next launch once it is switched on", async () => {
   expect(await screen.findByText("Your diary is locked")).toBeOnTheScreen();
 });
 
+test("says so when the setting cannot be saved", async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  const { services } = await createTestDiary();
+  renderApp(services, "/settings");
+  await screen.findByText("Up to date");
+  jest.spyOn(services.keyValueStorage, "setItem").mockRejectedValue(new Error("disk full"));
+
+  await pressControl("Lock with Face ID", "switch");
+
+  expect(await screen.findByText(/We couldn’t save that setting/)).toBeOnTheScreen();
+  expect(screen.getByRole("switch", { name: "Lock with Face ID" })).not.toBeChecked();
+});
+
 test("asks for a passcode on a phone that has none", async () => {
   const { services } = await createTestDiary();
   services.biometrics.getMethod.mockResolvedValue(null);

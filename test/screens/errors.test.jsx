@@ -42,3 +42,20 @@ test("leads from an unknown link to Today", async () => {
 
   expect(await screen.findByRole("tab", { name: "Today", selected: true })).toBeOnTheScreen();
 });
+
+test.each(["isAppLockEnabled", "reminder"])(
+  "opens the whole diary on retry after the setting %s failed to load",
+  async (settingKey) => {
+    const { keyValueStorage } = diary.services;
+    const { getItem } = keyValueStorage;
+    keyValueStorage.getItem = (key) =>
+      key.endsWith(`.${settingKey}`) ? Promise.reject(new Error("I/O")) : getItem(key);
+    renderApp(diary.services);
+    await screen.findByText("Something went wrong");
+    keyValueStorage.getItem = getItem;
+
+    await pressControl("Try again");
+
+    expect(await screen.findByText("Rainy walk")).toBeOnTheScreen();
+  }
+);
