@@ -4,7 +4,7 @@ import OffscreenPicture from "../../components/Sharing/OffscreenPicture";
 import { chooseMenuAction } from "../helpers/actionMenu";
 import { createFullDiary } from "../helpers/archives";
 import { addTestDevice } from "../helpers/diary";
-import { pressControl, renderApp } from "../helpers/renderApp";
+import { findButton, pressControl, renderApp } from "../helpers/renderApp";
 import { syncTestDiary } from "../helpers/sync";
 
 let diary;
@@ -115,6 +115,20 @@ test("prints a month", async () => {
     fileName: "March 2027.pdf",
     mimeType: "application/pdf"
   });
+});
+
+test("renders no PDF after Cancel", async () => {
+  let finishFileCheck;
+  renderApp(services, "/collection");
+  await findButton("Print March 2027");
+  const fileCheck = new Promise((resolve) => (finishFileCheck = () => resolve(true)));
+  services.photoStorage.hasFile = () => fileCheck;
+  await pressControl("Print March 2027");
+
+  await pressControl("Cancel");
+  await act(async () => finishFileCheck());
+
+  expect(services.renderer.createPdf).not.toHaveBeenCalled();
 });
 
 test("deletes a PDF after sharing it", async () => {
