@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, FileMode } from "expo-file-system";
 import { Platform } from "react-native";
-import { getTransferDirectory } from "./sharing";
+import { deleteIfPresent, getTransferDirectory } from "./fileSystem";
 
 // Android's document providers label a ZIP file with any of these.
 const ZIP_MIME_TYPES = [
@@ -20,9 +20,7 @@ async function transferToCache(uri) {
       ? source.move(file, { overwrite: true })
       : source.copy(file, { overwrite: true }));
   } catch (error) {
-    if (file.exists) {
-      file.delete();
-    }
+    deleteIfPresent(file);
     throw error;
   }
   return file;
@@ -48,7 +46,8 @@ export const archivePicker = {
       },
       close() {
         handle.close();
-        file.delete();
+        // The system can clear the cache while the handle is open.
+        deleteIfPresent(file);
       }
     };
   }

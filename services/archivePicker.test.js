@@ -37,6 +37,13 @@ test("deletes its copy when closed", async () => {
   expect(new File(Paths.cache, "transfers", "import.zip").exists).toBe(false);
 });
 
+test("closes after the system has cleared the cache", async () => {
+  const archive = await archivePicker.openArchive(createPickedFile().uri);
+  new File(Paths.cache, "transfers", "import.zip").delete();
+
+  expect(() => archive.close()).not.toThrow();
+});
+
 test("keeps the user's document on Android, and consumes the picker's copy on iOS", async () => {
   const pickedFile = createPickedFile();
 

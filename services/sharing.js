@@ -1,13 +1,7 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-
-/** `deleteFilesBefore` empties this directory, also of files that a crash left behind. */
-export function getTransferDirectory() {
-  const directory = new Directory(Paths.cache, "transfers");
-  directory.create({ idempotent: true });
-  return directory;
-}
+import { deleteIfPresent, getTransferDirectory } from "./fileSystem";
 
 /** Holds files for the share sheet in the cache directory, under the names that people see. */
 export const sharing = {
@@ -26,7 +20,7 @@ export const sharing = {
       },
       discard() {
         handle.close();
-        file.delete();
+        deleteIfPresent(file);
       }
     };
   },
@@ -46,9 +40,8 @@ export const sharing = {
    * share sheet has closed, so it stays until `deleteFilesBefore`.
    */
   async releaseFile(uri) {
-    const file = new File(uri);
-    if (Platform.OS === "ios" && file.exists) {
-      file.delete();
+    if (Platform.OS === "ios") {
+      deleteIfPresent(new File(uri));
     }
   },
 
