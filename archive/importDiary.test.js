@@ -4,22 +4,20 @@ import os from "node:os";
 import path from "node:path";
 import { strToU8 } from "fflate";
 import { listDiaryRecords } from "../db/mergeRecords";
+import { listPageElements } from "../db/pages";
 import { getStamp } from "../db/stampQueries";
 import { deleteStamps, purgeStamps, updateStamps } from "../db/stamps";
-import { listWallItems } from "../db/walls";
+import { deleteWall, listWallItems, listWalls } from "../db/walls";
 import {
-  buildTestJpeg,
   createFullDiary,
   editArchive,
   editManifest,
   exportArchive,
   getPhotoPath,
-  importArchive
+  importArchive,
+  readPhoto
 } from "../test/helpers/archives";
 import { createTestDiary } from "../test/helpers/diary";
-import { drawQuadrants, encodeJpegWithGps } from "../test/helpers/images";
-
-const FIRST_PHOTO_PATH = "photos/2027/2027-03-14.jpg";
 
 let source;
 let target;
@@ -29,18 +27,6 @@ beforeEach(async () => {
   target = await createTestDiary();
   archive = await exportArchive(source);
 });
-
-async function readPhoto(diary, stampId) {
-  return Buffer.from(await diary.services.photoStorage.readBytes(getPhotoPath(diary, stampId)));
-}
-
-function removeFirstPhoto() {
-  return editArchive(archive, (files) => delete files[FIRST_PHOTO_PATH]);
-}
-
-function replaceFirstPhoto(bytes) {
-  return editArchive(archive, (files) => Object.assign(files, { [FIRST_PHOTO_PATH]: bytes }));
-}
 
 function renameEntries(renamePath) {
   return editArchive(archive, (files) => {
@@ -70,21 +56,6 @@ test("reproduces every record in another account", async () => {
     record.type === "signature" ? { ...record, id: target.user.id } : record
   );
   expect(await listDiaryRecords(target.database)).toEqual(expectedRecords);
-});
-
-test("stores each photo byte for byte", async () => {
-  await importArchive(target, archive);
-
-  for (const stampId of source.stampIds) {
-    expect(await readPhoto(target, stampId)).toEqual(await readPhoto(source, stampId));
-  }
-});
-
-test("gives each stamp a thumbnail", async () => {
-  await importArchive(target, archive);
-
-  const { thumbnailLocalUri } = await getStamp(target.database, source.stampIds[0]);
-  expect(await target.services.photoStorage.hasFile(thumbnailLocalUri)).toBe(true);
 });
 
 test("drops remote photo keys", async () => {
@@ -138,77 +109,6 @@ test("resolves a reference that is written in uppercase", async () => {
   await importArchive(target, editedArchive);
 
   expect((await getStamp(target.database, source.stampIds[0])).albumName).toBe("Walks");
-});
-
-test("restores the missing file of a stamp that the diary has", async () => {
-  const [stampId] = source.stampIds;
-  const photo = await readPhoto(source, stampId);
-  await source.services.photoStorage.deleteFile(getPhotoPath(source, stampId));
-
-  await importArchive(source, archive);
-
-  expect(await readPhoto(source, stampId)).toEqual(photo);
-});
-
-describe("after the process was killed during an import", () => {
-  let stampId;
-  let photo;
-  beforeEach(async () => {
-    [stampId] = source.stampIds;
-    photo = await readPhoto(source, stampId);
-  });
-
-  const writeUncommittedPhoto = (bytes) =>
-    target.services.photoStorage.writeBytes(getPhotoPath(target, stampId), bytes);
-
-  test("replaces a truncated photo", async () => {
-    await writeUncommittedPhoto(photo.subarray(0, 20));
-
-    await importArchive(target, archive);
-
-    expect(await readPhoto(target, stampId)).toEqual(photo);
-  });
-
-  test("renders the thumbnail that was not written", async () => {
-    await writeUncommittedPhoto(photo);
-
-    await importArchive(target, archive);
-
-    expect((await getStamp(target.database, stampId)).thumbnailLocalUri).not.toBeNull();
-  });
-
-  test("keeps a photo that the archive cannot replace", async () => {
-    await writeUncommittedPhoto(photo);
-
-    await importArchive(target, removeFirstPhoto());
-
-    expect(await readPhoto(target, stampId)).toEqual(photo);
-  });
-});
-
-test("keeps the photo of a stamp that the diary has", async () => {
-  const photo = await readPhoto(source, source.stampIds[0]);
-
-  await importArchive(source, replaceFirstPhoto(buildTestJpeg("another photo")));
-
-  expect(await readPhoto(source, source.stampIds[0])).toEqual(photo);
-});
-
-test("ignores a photo whose key is not a stamp of the archive", async () => {
-  const hasFile = jest.spyOn(target.services.photoStorage, "hasFile");
-  const editedArchive = editManifest(archive, ({ photos }) => {
-    photos["../../other"] = FIRST_PHOTO_PATH;
-  });
-
-  await importArchive(target, editedArchive);
-
-  expect(hasFile).not.toHaveBeenCalledWith(expect.stringContaining(".."));
-});
-
-test("imports a stamp whose photo is absent, and reports it", async () => {
-  const summary = await importArchive(target, removeFirstPhoto());
-
-  expect(summary).toMatchObject({ addedStampCount: 2, missingPhotoCount: 1 });
 });
 
 test("leaves no row and no file when cancelled", async () => {
@@ -271,6 +171,12 @@ describe("stamps deleted since the export", () => {
     expect(await getStamp(source.database, stampId)).toBeNull();
   });
 
+  test("are restored on their pages", async () => {
+    await importArchive(source, archive, { confirmRestore });
+
+    expect(await listPageElements(source.database, source.pageId)).toHaveLength(3);
+  });
+
   test("are restored with an updatedAt that beats the deletion", async () => {
     const getUpdatedAt = async () =>
       (await source.database.getRow("SELECT * FROM stamps WHERE id = ?", [stampId])).updated_at;
@@ -304,11 +210,10 @@ describe("stamps deleted since the export", () => {
   });
 });
 
-test("stores a replaced photo without its GPS tags", async () => {
-  const taggedBytes = await encodeJpegWithGps(drawQuadrants(64, 64));
+test("leaves a wall that was deleted since the export deleted", async () => {
+  await deleteWall(source.database, source.wallId);
 
-  await importArchive(target, replaceFirstPhoto(taggedBytes));
+  await importArchive(source, archive, { confirmRestore: async () => true });
 
-  expect(taggedBytes.includes("Exif")).toBe(true);
-  expect((await readPhoto(target, source.stampIds[0])).includes("Exif")).toBe(false);
+  expect(await listWalls(source.database)).toEqual([]);
 });

@@ -27,6 +27,10 @@ export function getPhotoPath({ user }, stampId) {
   return buildPhotoPaths(user.id, stampId).photoLocalUri;
 }
 
+export async function readPhoto(diary, stampId) {
+  return Buffer.from(await diary.services.photoStorage.readBytes(getPhotoPath(diary, stampId)));
+}
+
 async function addStampWithJpeg(diary, fields) {
   const stampId = await addTestStamp(diary, fields);
   const { photoStorage } = diary.services;
