@@ -16,18 +16,18 @@ const OVERHEAD_BYTES_PER_RECORD = 1024;
 
 /** Returns { id, localPath, archivePath, size } for each stamp whose photo is on this device. */
 async function planPhotos(photoStorage, stamps) {
-  const useCounts = new Map();
+  const photoCountsByStem = new Map();
   const photos = [];
   for (const { id, dayDate, deletedAt, photoLocalUri } of stamps) {
     if (photoLocalUri !== null && (await photoStorage.hasFile(photoLocalUri))) {
       const directory = deletedAt === null ? getYearOfDate(dayDate) : "recently-deleted";
       const stem = `photos/${directory}/${dayDate}`;
-      const useCount = (useCounts.get(stem) ?? 0) + 1;
-      useCounts.set(stem, useCount);
+      const photoNumber = (photoCountsByStem.get(stem) ?? 0) + 1;
+      photoCountsByStem.set(stem, photoNumber);
       photos.push({
         id,
         localPath: photoLocalUri,
-        archivePath: useCount === 1 ? `${stem}.jpg` : `${stem}_${useCount}.jpg`,
+        archivePath: photoNumber === 1 ? `${stem}.jpg` : `${stem}_${photoNumber}.jpg`,
         size: await photoStorage.getFileSize(photoLocalUri)
       });
     }

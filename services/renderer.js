@@ -8,13 +8,13 @@ export const renderer = {
   /** Captures `view` at the screen's pixel ratio. `format` is "png" (transparent) or "jpg". */
   async captureView(view, format) {
     // The default iOS method returns a blank image for a large view, without an error.
-    const location = await captureRef(view, {
+    const pathOrUri = await captureRef(view, {
       format,
       quality: JPEG_QUALITY,
       useRenderInContext: true
     });
     // iOS returns a path, and Android a URI.
-    return location.startsWith("/") ? `file://${location}` : location;
+    return pathOrUri.startsWith("/") ? `file://${pathOrUri}` : pathOrUri;
   },
 
   /** `paperSize` is { width, height } in points. Neither platform adds margins. */
