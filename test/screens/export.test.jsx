@@ -12,13 +12,13 @@ async function importFile({ services }, bytes) {
   await pressControl("Import an archive");
 }
 
-/** Blocks the export at its first photo. Returns the function that unblocks it. */
-function blockPhotoReads({ photoStorage }) {
-  const { readBytes } = photoStorage;
-  let unblockReads;
-  const unblocked = new Promise((resolve) => (unblockReads = resolve));
-  photoStorage.readBytes = (path) => unblocked.then(() => readBytes(path));
-  return unblockReads;
+/** Blocks each call of `photoStorage[methodName]`. Returns the function that unblocks them. */
+function blockPhotoStorage({ photoStorage }, methodName) {
+  const callMethod = photoStorage[methodName];
+  let unblockCalls;
+  const unblocked = new Promise((resolve) => (unblockCalls = resolve));
+  photoStorage[methodName] = (...parameters) => unblocked.then(() => callMethod(...parameters));
+  return unblockCalls;
 }
 
 describe("export", () => {
@@ -48,7 +48,7 @@ describe("export", () => {
 
   test("can be cancelled while it shows progress", async () => {
     const { services } = await createFullDiary();
-    const unblockReads = blockPhotoReads(services);
+    const unblockReads = blockPhotoStorage(services, "readBytes");
     renderApp(services, "/export");
     await pressControl("Export my diary");
     await screen.findByText("0 of 2 photos");
@@ -100,6 +100,19 @@ describe("import", () => {
     await pressControl("See my Collection");
 
     expect(await findButton(/Rainy walk/)).toBeOnTheScreen();
+  });
+
+  test("can be cancelled while it shows progress", async () => {
+    const diary = await createTestDiary();
+    const unblockWrites = blockPhotoStorage(diary.services, "writeBytes");
+    await importFile(diary, await exportArchive(await createFullDiary()));
+    await screen.findByText("0 of 2 photos");
+
+    await pressControl("Cancel");
+    await act(async () => unblockWrites());
+
+    expect(await screen.findByText("No stamps yet")).toBeOnTheScreen();
+    expect(diary.services.photoStorage.files.size).toBe(0);
   });
 
   test("opens the Paywall without a membership", async () => {

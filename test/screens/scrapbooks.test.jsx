@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { addPage, addTextToPage, listPageElements, listPageIds } from "../../db/pages";
+import {
+  addPage,
+  addStampsToPage,
+  addTextToPage,
+  listPageElements,
+  listPageIds
+} from "../../db/pages";
 import { createScrapbook } from "../../db/scrapbooks";
 import { saveSignature } from "../../db/signature";
+import { deleteStamps, restoreStamps } from "../../db/stamps";
 import { PAGE_CANVAS } from "../../utils/canvas/canvasGeometry";
 import { chooseMenuAction } from "../helpers/actionMenu";
 import {
@@ -43,6 +50,39 @@ test("creates a scrapbook with one empty page", async () => {
 
   expect(await screen.findByText("A fresh page")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Page 1 of 1, open" })).toBeOnTheScreen();
+});
+
+test("renames a scrapbook", async () => {
+  renderApp(diary.services, "/scrapbooks");
+
+  await pressControl("Options for Lisbon weekend");
+  await chooseMenuAction("Rename scrapbook");
+  fireEvent.changeText(await screen.findByLabelText("Scrapbook title"), "Porto");
+  await pressControl("Save");
+
+  expect(await findButton("Porto, 1 page")).toBeOnTheScreen();
+});
+
+test("deletes a scrapbook after a confirmation", async () => {
+  renderApp(diary.services, "/scrapbooks");
+
+  await pressControl("Options for Lisbon weekend");
+  await chooseMenuAction("Delete scrapbook");
+  await screen.findByText("Delete “Lisbon weekend”?");
+  await pressControl("Delete scrapbook");
+
+  expect(await screen.findByText("No scrapbooks yet")).toBeOnTheScreen();
+});
+
+test("does not show a stamp that was deleted and restored", async () => {
+  const stampIds = [await addTestStamp(diary)];
+  await addStampsToPage(diary.database, pageId, stampIds);
+  await deleteStamps(diary.database, stampIds);
+  await restoreStamps(diary.database, stampIds);
+
+  await openScrapbook();
+
+  expect(await screen.findByText("A fresh page")).toBeOnTheScreen();
 });
 
 test("adds a stamp, a caption and the signature, and moves each", async () => {
@@ -151,6 +191,15 @@ describe("a page with a caption", () => {
     await pressControl("Save");
 
     expect(await findElement("Caption: High tide")).toBeOnTheScreen();
+  });
+
+  test("removes the selected caption", async () => {
+    await openCaptionPage();
+
+    await touchCanvas([getElementPoint(caption, PAGE_CANVAS)]);
+    await pressControl("Remove");
+
+    expect(await screen.findByText("A fresh page")).toBeOnTheScreen();
   });
 
   test("opens an added page", async () => {

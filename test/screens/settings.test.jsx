@@ -88,6 +88,17 @@ describe("Sync", () => {
     expect(screen.getByLabelText("Photos to upload, 1")).toBeOnTheScreen();
   });
 
+  test("uploads pending changes after the membership has expired", async () => {
+    const diary = await createTestDiary();
+    await addTestStamp(diary);
+    diary.services.billing.configure({ status: "expired" });
+
+    renderApp(diary.services, "/settings");
+
+    await findButton(/Membership ended/);
+    await waitFor(() => expect(getServerAccount(diary.services).recordStore.countPhotos()).toBe(1));
+  });
+
   test("shows progress while syncing", async () => {
     await openSettings({ delayMs: 10_000 });
 

@@ -16,9 +16,12 @@ beforeEach(async () => {
 });
 
 // The picture is hidden from accessibility, so it has no role to find it by.
+async function findOffscreenPicture() {
+  return within(await waitFor(() => screen.UNSAFE_getByType(OffscreenPicture)));
+}
+
 async function findOffscreenPhotos() {
-  const picture = await waitFor(() => screen.UNSAFE_getByType(OffscreenPicture));
-  return within(picture).UNSAFE_getAllByType(Image);
+  return (await findOffscreenPicture()).UNSAFE_getAllByType(Image);
 }
 
 async function finishLoading(photos) {
@@ -53,6 +56,16 @@ test("shares a stamp as a PNG", async () => {
     fileName: "Stamp 2027-03-14.png",
     mimeType: "image/png"
   });
+});
+
+test("draws a caption in any script on a shared stamp", async () => {
+  renderApp(services, "/collection");
+  await pressControl(/^海辺の散歩 🐕,/);
+
+  await pressControl("Share");
+
+  const picture = await findOffscreenPicture();
+  expect(picture.getByText("海辺の散歩 🐕", { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test("shares a page under its scrapbook's title", async () => {

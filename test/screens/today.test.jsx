@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { impactAsync } from "expo-haptics";
 import { addTestStamp, createTestDiary } from "../helpers/diary";
-import { waitForEditor } from "../helpers/editor";
+import { openEditor, saveStamp, waitForEditor } from "../helpers/editor";
 import { findButton, findHeading, pressControl, renderApp } from "../helpers/renderApp";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => {})
+}));
 
 describe("the date", () => {
   test("moves to the new day and its prompt at midnight", async () => {
@@ -30,6 +36,15 @@ describe("the date", () => {
     expect(await findHeading("31 December")).toBeOnTheScreen();
     expect(await findHeading("Make today’s stamp")).toBeOnTheScreen();
   });
+});
+
+test("plays a haptic when a saved stamp appears", async () => {
+  renderApp((await createTestDiary()).services);
+  await openEditor();
+
+  await saveStamp();
+
+  await waitFor(() => expect(impactAsync).toHaveBeenCalledTimes(1));
 });
 
 test("switches between several stamps of the day", async () => {
@@ -81,8 +96,17 @@ describe("picking a photo", () => {
     renderApp(diary.services);
 
     await pressControl("Library");
-    await screen.findByText(/Today already has a stamp/);
+
+    expect(await screen.findByText(/Today already has a stamp/)).toBeOnTheScreen();
     expect(diary.services.photoPicker.pickPhoto).not.toHaveBeenCalled();
+  });
+
+  test("opens the editor once a second stamp is confirmed", async () => {
+    const diary = await createTestDiary();
+    await addTestStamp(diary);
+    renderApp(diary.services);
+    await pressControl("Library");
+
     await pressControl("Add another");
 
     expect(await waitForEditor()).toBeOnTheScreen();
