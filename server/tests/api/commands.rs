@@ -60,16 +60,16 @@ async fn invalid_setting_stops_the_server_and_is_named_without_its_secret() {
     }
 }
 
-#[tokio::test]
-async fn grant_membership_activates_an_existing_account_only() {
-    let (app, client) = spawn_signed_in_app().await;
-    let grant_year = |email: &str| {
-        let arguments = ["grant-membership", "--email", email, "--product", "yearly"];
-        run_command(&mut build_command(&app.variables, &arguments))
-    };
+fn grant_year(app: &TestApp, email: &str) -> Result<String, String> {
+    let arguments = ["grant-membership", "--email", email, "--product", "yearly"];
+    run_command(&mut build_command(&app.variables, &arguments))
+}
 
-    let output = grant_year("Sam@Example.com").unwrap();
-    let error = grant_year(OTHER_EMAIL).unwrap_err();
+#[tokio::test]
+async fn grant_membership_activates_the_account() {
+    let (app, client) = spawn_signed_in_app().await;
+
+    let output = grant_year(&app, "Sam@Example.com").unwrap();
 
     let entitlement = client.get_entitlement().await;
     assert_eq!(
@@ -80,9 +80,17 @@ async fn grant_membership_activates_an_existing_account_only() {
         output.contains(entitlement["expiresAt"].as_str().unwrap()),
         "output: {output}"
     );
+}
+
+#[tokio::test]
+async fn grant_membership_fails_for_an_unknown_address() {
+    let app = spawn_app().await;
+
+    let error = grant_year(&app, EMAIL).unwrap_err();
+
     assert_eq!(
         error,
-        format!("error: no account has the address {OTHER_EMAIL}\n")
+        format!("error: no account has the address {EMAIL}\n")
     );
 }
 

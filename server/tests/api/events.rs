@@ -1,20 +1,47 @@
 use crate::support::*;
 
 #[tokio::test]
-async fn each_kind_of_change_reaches_the_other_device() {
+async fn push_notifies_the_other_device() {
     let (app, phone) = spawn_signed_in_app().await;
     let mut socket = app.sign_in(EMAIL).await.subscribe_to_changes().await;
 
+    phone.create_stamp().await;
+
+    socket.expect_event("changed").await;
+}
+
+#[tokio::test]
+async fn upload_notifies_the_other_device() {
+    let (app, phone) = spawn_signed_in_app().await;
+    let mut socket = app.sign_in(EMAIL).await.subscribe_to_changes().await;
     let stamp = phone.create_stamp().await;
     socket.expect_event("changed").await;
+
     phone.upload_photo(&stamp).await.expect_status(200);
+
     socket.expect_event("changed").await;
+}
+
+#[tokio::test]
+async fn settings_change_notifies_the_other_device() {
+    let (app, phone) = spawn_signed_in_app().await;
+    let mut socket = app.sign_in(EMAIL).await.subscribe_to_changes().await;
+
     phone
         .update_user(json!({ "onboardingDone": true }))
         .await
         .expect_status(200);
+
     socket.expect_event("changed").await;
+}
+
+#[tokio::test]
+async fn purchase_notifies_the_other_device() {
+    let (app, phone) = spawn_signed_in_app().await;
+    let mut socket = app.sign_in(EMAIL).await.subscribe_to_changes().await;
+
     phone.purchase_product("yearly").await.expect_status(200);
+
     socket.expect_event("changed").await;
 }
 

@@ -44,32 +44,43 @@ async fn database_outage_does_not_refuse_the_token() {
 }
 
 #[tokio::test]
-async fn malformed_requests_get_json_errors() {
+async fn json_route_refuses_another_content_type() {
     let (_app, client) = spawn_signed_in_app().await;
-    let plain_text = client
-        .build_request(Method::PUT, "/sync/records")
-        .body("{}");
+    let request = client.build_request(Method::PUT, "/sync/records");
 
-    send_request(plain_text)
-        .await
-        .expect_error(415, "unsupported_media_type");
-    client
-        .push_text("{")
-        .await
-        .expect_error(400, "invalid_request");
-    client
-        .push_text(*b"{\"records\":[\"\xFF\"]}")
-        .await
-        .expect_error(400, "invalid_request");
-    client
-        .get("/sync/events")
-        .await
-        .expect_error(400, "invalid_request");
-    client.get("/unknown").await.expect_error(404, "not_found");
-    client
-        .delete("/health")
-        .await
-        .expect_error(404, "not_found");
+    let reply = send_request(request.body("{}")).await;
+
+    reply.expect_error(415, "unsupported_media_type");
+}
+
+#[tokio::test]
+async fn malformed_json_is_an_invalid_request() {
+    let (_app, client) = spawn_signed_in_app().await;
+
+    for body in [&b"{"[..], b"{\"records\":[\"\xFF\"]}"] {
+        client
+            .push_text(body)
+            .await
+            .expect_error(400, "invalid_request");
+    }
+}
+
+#[tokio::test]
+async fn events_route_needs_a_websocket_handshake() {
+    let (_app, client) = spawn_signed_in_app().await;
+
+    let reply = client.get("/sync/events").await;
+
+    reply.expect_error(400, "invalid_request");
+}
+
+#[tokio::test]
+async fn unknown_path_or_method_is_not_found() {
+    let (_app, client) = spawn_signed_in_app().await;
+
+    for reply in [client.get("/unknown").await, client.delete("/health").await] {
+        reply.expect_error(404, "not_found");
+    }
 }
 
 #[tokio::test]

@@ -44,16 +44,24 @@ async fn pull_returns_nothing_of_another_account() {
 }
 
 #[tokio::test]
-async fn push_with_the_id_of_another_account_neither_reveals_nor_changes_it() {
-    let (_app, owner, stamp, other) = spawn_two_accounts().await;
+async fn push_does_not_reveal_the_same_id_in_another_account() {
+    let (_app, _owner, stamp, other) = spawn_two_accounts().await;
 
     other
         .store_record(&edit_caption(&stamp, "Mine", EARLIER_TIME))
         .await;
+
     assert_eq!(
         other.pull_records().await[0]["data"]["photoRemoteKey"],
         Value::Null
     );
+}
+
+#[tokio::test]
+async fn purge_does_not_change_the_same_id_in_another_account() {
+    let (_app, owner, stamp, other) = spawn_two_accounts().await;
+    other.store_record(&stamp).await;
+
     other
         .store_record(&build_tombstone(&stamp, LATER_TIME))
         .await;
@@ -90,21 +98,26 @@ async fn upload_to_a_stamp_of_another_account_looks_like_a_missing_stamp() {
 }
 
 #[tokio::test]
-async fn settings_and_membership_belong_to_one_account() {
+async fn settings_belong_to_one_account() {
     let (_app, owner, _stamp, other) = spawn_two_accounts().await;
 
     other
         .update_user(json!({ "onboardingDone": true }))
         .await
         .expect_status(200);
-    other.purchase_product("yearly").await.expect_status(200);
 
     assert_eq!(owner.get_user().await["onboardingDone"], false);
+}
+
+#[tokio::test]
+async fn trial_belongs_to_one_account() {
+    let (_app, owner, _stamp, other) = spawn_two_accounts().await;
+
+    other.purchase_product("yearly").await.expect_status(200);
+
     assert_eq!(owner.get_entitlement().await["status"], "none");
-    assert_eq!(
-        owner.get("/billing/products").await.expect_json(200)["products"][0]["trialDays"],
-        7
-    );
+    let body = owner.get("/billing/products").await.expect_json(200);
+    assert_eq!(body["products"][0]["trialDays"], 7);
 }
 
 #[tokio::test]

@@ -42,20 +42,31 @@ async fn email_carries_the_code_in_subject_text_and_html() {
 }
 
 #[tokio::test]
-async fn address_and_code_work_as_people_type_them() {
+async fn address_is_trimmed_and_lowercased() {
     let (app, first_device) = spawn_signed_in_app().await;
     app.request_code(" Sam@Example.com ")
         .await
         .expect_status(204);
     let code = app.smtp.get_latest_code(EMAIL);
 
-    let pasted_code = format!(" {} {}\n", &code[..3], &code[3..]);
-    let body = app
-        .verify_code("SAM@example.COM", &pasted_code)
-        .await
-        .expect_json(200);
+    let reply = app.verify_code("SAM@example.COM", &code).await;
 
-    assert_eq!(body["user"], first_device.get_user().await);
+    assert_eq!(
+        reply.expect_json(200)["user"],
+        first_device.get_user().await
+    );
+}
+
+#[tokio::test]
+async fn whitespace_in_a_code_is_ignored() {
+    let app = spawn_app().await;
+    let code = app.receive_code(EMAIL).await;
+
+    let pasted_code = format!(" {} {}\n", &code[..3], &code[3..]);
+
+    app.verify_code(EMAIL, &pasted_code)
+        .await
+        .expect_status(200);
 }
 
 #[tokio::test]

@@ -31,21 +31,22 @@ async fn photo_downloads_byte_for_byte() {
 }
 
 #[tokio::test]
-async fn thumbnail_is_at_most_400_pixels_and_never_upscaled() {
+async fn thumbnail_is_at_most_400_pixels_a_side() {
     let (_app, client) = spawn_signed_in_app().await;
 
-    assert_eq!(
-        get_thumbnail_size(&client, encode_jpeg(500, 500)).await,
-        (400, 400)
-    );
-    assert_eq!(
-        get_thumbnail_size(&client, encode_jpeg(1600, 1)).await,
-        (400, 1)
-    );
-    assert_eq!(
-        get_thumbnail_size(&client, encode_jpeg(60, 60)).await,
-        (60, 60)
-    );
+    for (width, height, expected) in [(500, 500, (400, 400)), (1600, 1, (400, 1))] {
+        let size = get_thumbnail_size(&client, encode_jpeg(width, height)).await;
+        assert_eq!(size, expected);
+    }
+}
+
+#[tokio::test]
+async fn thumbnail_is_never_upscaled() {
+    let (_app, client) = spawn_signed_in_app().await;
+
+    let size = get_thumbnail_size(&client, encode_jpeg(60, 60)).await;
+
+    assert_eq!(size, (60, 60));
 }
 
 #[tokio::test]

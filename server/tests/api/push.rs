@@ -200,13 +200,19 @@ async fn push_takes_at_most_500_records() {
         .push_records(&build_records("page", 500))
         .await
         .expect_status(200);
-    client.push_records(&[]).await.expect_status(200);
 
     assert_eq!(client.pull_records().await.len(), 500);
 }
 
 #[tokio::test]
-async fn body_takes_at_most_two_megabytes() {
+async fn empty_push_is_accepted() {
+    let (_app, client) = spawn_signed_in_app().await;
+
+    client.push_records(&[]).await.expect_status(200);
+}
+
+#[tokio::test]
+async fn body_is_at_most_2_mib() {
     let (_app, client) = spawn_signed_in_app().await;
     let mut body = br#"{"records":[]}"#.to_vec();
 

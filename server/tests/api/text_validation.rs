@@ -61,7 +61,7 @@ async fn only_a_caption_can_be_empty() {
 }
 
 #[tokio::test]
-async fn text_takes_at_most_eight_kilobytes() {
+async fn text_is_at_most_8_kib() {
     let (_app, client) = spawn_signed_in_app().await;
     let at_limit = format!("ab{}", "\u{301}".repeat(4095));
 

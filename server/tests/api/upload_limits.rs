@@ -61,7 +61,7 @@ async fn huge_declared_size_is_refused_before_decoding() {
 }
 
 #[tokio::test]
-async fn photo_is_at_most_eight_megabytes() {
+async fn photo_is_at_most_8_mib() {
     let (_app, client) = spawn_signed_in_app().await;
     let stamp = client.create_stamp().await;
     let build_padded_jpeg = |byte_count: usize| {
@@ -109,10 +109,15 @@ async fn upload_rejects_a_malformed_form() {
         .upload_photo(&json!({ "id": "7" }))
         .await
         .expect_error(400, "invalid_request");
-    client
-        .post("/media", json!({}))
-        .await
-        .expect_error(415, "unsupported_media_type");
+}
+
+#[tokio::test]
+async fn upload_refuses_another_content_type() {
+    let (_app, client) = spawn_signed_in_app().await;
+
+    let reply = client.post("/media", json!({})).await;
+
+    reply.expect_error(415, "unsupported_media_type");
 }
 
 #[tokio::test]
