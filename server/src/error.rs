@@ -7,6 +7,9 @@ use utoipa::ToSchema;
 
 use crate::database::is_database_outage;
 
+/// A parser's error can quote any amount of request content, so it is truncated to this length.
+pub const MAX_MESSAGE_CHARS: usize = 300;
+
 /// The machine-readable cause of a failed request or a rejected record.
 #[derive(Clone, Copy, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]

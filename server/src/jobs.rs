@@ -65,8 +65,8 @@ async fn delete_expired_rows(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<
     Ok(())
 }
 
-fn log_failure(job: &str, result: sqlx::Result<()>) {
+fn log_failure(job_name: &str, result: sqlx::Result<()>) {
     if let Err(error) = result {
-        tracing::error!(job, "job failed: {error}");
+        tracing::error!(job = job_name, "job failed: {error}");
     }
 }

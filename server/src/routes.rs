@@ -5,7 +5,7 @@ use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa_actix_web::AppExt;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use crate::error::{ApiError, ErrorResponse};
+use crate::error::{ApiError, ErrorResponse, MAX_MESSAGE_CHARS};
 use crate::state::AppState;
 use crate::{account, auth, billing, media, sync};
 
@@ -81,6 +81,6 @@ fn convert_json_error(error: JsonPayloadError) -> ApiError {
         JsonPayloadError::ContentType => {
             ApiError::UnsupportedMediaType("Content-Type must be application/json")
         }
-        error => ApiError::InvalidRequest(format!("{:.300}", error.to_string())),
+        error => ApiError::InvalidRequest(format!("{:.MAX_MESSAGE_CHARS$}", error.to_string())),
     }
 }

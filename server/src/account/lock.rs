@@ -1,6 +1,7 @@
 use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
 
+use crate::error::ApiError;
 use crate::sync::publish_change;
 
 /// A transaction that holds the user's row lock. Every write to an account's records uses one, so
@@ -30,6 +31,13 @@ impl LockedAccount {
             photo_count: counters.photo_count,
             revision: counters.revision,
         }))
+    }
+
+    /// Fails with `Unauthorized` if the account was deleted after the request was authenticated.
+    pub async fn acquire_for_request(pool: &PgPool, user_id: Uuid) -> Result<Self, ApiError> {
+        Self::acquire(pool, user_id)
+            .await?
+            .ok_or(ApiError::Unauthorized)
     }
 
     pub fn allocate_revision(&mut self) -> i64 {

@@ -76,9 +76,7 @@ async fn delete_account(
     state: web::Data<AppState>,
     session: Session,
 ) -> Result<HttpResponse, ApiError> {
-    let mut account = LockedAccount::acquire(&state.pool, session.user_id)
-        .await?
-        .ok_or(ApiError::Unauthorized)?;
+    let mut account = LockedAccount::acquire_for_request(&state.pool, session.user_id).await?;
     discard_account_photos(&mut account, state.clock.now()).await?;
     sqlx::query!("DELETE FROM records WHERE user_id = $1", session.user_id)
         .execute(&mut *account.transaction)

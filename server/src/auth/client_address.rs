@@ -8,7 +8,7 @@ const IPV6_NETWORK_MASK: u128 = u128::MAX << 64;
 /// Returns the subject of the per-IP limits: the client's IPv4 address or its IPv6 /64 network.
 ///
 /// Each proxy appends its peer to `X-Forwarded-For`, so the header is read from right to left and
-/// only while the previous hop is trusted. Anything further left is the client's own claim.
+/// only while the previous hop is trusted. The client can forge the remaining entries.
 pub fn get_client_network(request: &HttpRequest, trusted_proxies: &[IpAddr]) -> String {
     let Some(peer) = request.peer_addr() else {
         return String::new();
@@ -34,6 +34,6 @@ pub fn get_client_network(request: &HttpRequest, trusted_proxies: &[IpAddr]) -> 
 /// Parses an address with or without a port.
 fn parse_hop(hop: &[u8]) -> Option<IpAddr> {
     let text = str::from_utf8(hop).ok()?.trim();
-    let socket_address = || text.parse().map(|address: SocketAddr| address.ip());
-    text.parse().or_else(|_| socket_address()).ok()
+    let parse_socket_address = || text.parse().map(|address: SocketAddr| address.ip());
+    text.parse().or_else(|_| parse_socket_address()).ok()
 }

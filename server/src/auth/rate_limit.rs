@@ -16,7 +16,7 @@ impl RateLimit {
     pub async fn consume(&self, state: &AppState, subject: &str) -> Result<(), ApiError> {
         let now = state.clock.now();
         let subject_digest = state.secret_keys.compute_digest(self.name, subject);
-        let counted = sqlx::query!(
+        let upsert = sqlx::query!(
             "INSERT INTO rate_limit_windows AS stored (subject_digest, event_count, expires_at)
              VALUES ($1, 1, $2)
              ON CONFLICT (subject_digest) DO UPDATE SET
@@ -30,7 +30,7 @@ impl RateLimit {
         )
         .execute(&state.pool)
         .await?;
-        if counted.rows_affected() == 1 {
+        if upsert.rows_affected() == 1 {
             return Ok(());
         }
 
@@ -45,7 +45,7 @@ impl RateLimit {
         })
     }
 
-    /// Takes back one event. Counting first and refunding later keeps concurrent requests from
+    /// Subtracts one event. Counting first and refunding later keeps concurrent requests from
     /// passing the limit together.
     pub async fn refund(&self, state: &AppState, subject: &str) -> sqlx::Result<()> {
         sqlx::query!(

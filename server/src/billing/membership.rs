@@ -36,9 +36,7 @@ pub async fn start_trial(
     user_id: Uuid,
     now: DateTime<Utc>,
 ) -> Result<Membership, ApiError> {
-    let mut account = LockedAccount::acquire(pool, user_id)
-        .await?
-        .ok_or(ApiError::Unauthorized)?;
+    let mut account = LockedAccount::acquire_for_request(pool, user_id).await?;
     let current = find_membership(&mut *account.transaction, user_id).await?;
     if current.is_some_and(|current| current.has_used_trial || current.expires_at > now) {
         return Err(ApiError::PaymentRequired);

@@ -109,7 +109,7 @@ pub async fn discard_account_photos(
     discard_photos(account, &photo_keys, now).await
 }
 
-/// Deletes the photos that are due. A failure postpones that photo and leaves the rest running.
+/// Deletes the photos that are due. A failure postpones only that photo.
 pub async fn delete_due_media(
     pool: &PgPool,
     media_store: &MediaStore,

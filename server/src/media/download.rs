@@ -45,7 +45,7 @@ async fn stream_rendition(
     rendition: Rendition,
 ) -> Result<HttpResponse, ApiError> {
     let stamp_id = get_stamp_id(photo_key).ok_or(PHOTO_NOT_FOUND)?;
-    // The record decides, not the store: a purged photo stays in the store until the job runs.
+    // Check the record, because a purged photo stays in the store until the deletion job runs.
     sqlx::query!(
         "SELECT id FROM records WHERE user_id = $1 AND id = $2 AND type = 'stamp' AND photo_key = $3",
         session.user_id,

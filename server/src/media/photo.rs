@@ -9,8 +9,8 @@ use tokio::sync::oneshot;
 
 use crate::error::ApiError;
 
-const MAX_PHOTO_SIDE: u32 = 1600;
-const THUMBNAIL_SIDE: u32 = 400;
+const MAX_PHOTO_SIDE_PIXELS: u32 = 1600;
+const THUMBNAIL_SIDE_PIXELS: u32 = 400;
 const THUMBNAIL_QUALITY: u8 = 80;
 const DECODER_THREAD_COUNT: usize = 2;
 const START_OF_SCAN_MARKER: [u8; 2] = [0xFF, 0xDA];
@@ -26,7 +26,7 @@ pub struct Photo {
 
 /// Runs image work on its own threads. Waiting uploads stay on disk, so their number does not
 /// affect memory. Tokio's blocking pool would spread the work over many threads, and the allocator
-/// keeps a decoded photo's worth of memory for each thread that has decoded one.
+/// retains the memory of a decoded photo for each thread that has decoded one.
 pub struct PhotoProcessor(ThreadPool);
 
 impl PhotoProcessor {
@@ -60,14 +60,14 @@ fn read_photo(upload: &TempFile) -> Result<Photo, ApiError> {
     })
 }
 
-/// Validates `jpeg` and returns an upright JPEG of at most `THUMBNAIL_SIDE` pixels a side.
+/// Validates `jpeg` and returns an upright JPEG of at most `THUMBNAIL_SIDE_PIXELS` pixels a side.
 fn create_thumbnail(jpeg: &[u8]) -> Result<Vec<u8>, ApiError> {
     // Check the header first: decoding allocates whatever size it declares.
     let mut header = JpegDecoder::new(Cursor::new(jpeg)).map_err(|_| INVALID_JPEG)?;
     let (width, height) = header.dimensions();
-    if width.max(height) > MAX_PHOTO_SIDE {
+    if width.max(height) > MAX_PHOTO_SIDE_PIXELS {
         return Err(ApiError::ImageTooLarge(format!(
-            "file must be at most {MAX_PHOTO_SIDE} pixels a side, got {width}x{height}"
+            "file must be at most {MAX_PHOTO_SIDE_PIXELS} pixels a side, got {width}x{height}"
         )));
     }
     if is_truncated(jpeg) {
@@ -75,8 +75,8 @@ fn create_thumbnail(jpeg: &[u8]) -> Result<Vec<u8>, ApiError> {
     }
     let mut image =
         image::load_from_memory_with_format(jpeg, ImageFormat::Jpeg).map_err(|_| INVALID_JPEG)?;
-    if width.max(height) > THUMBNAIL_SIDE {
-        image = image.thumbnail(THUMBNAIL_SIDE, THUMBNAIL_SIDE);
+    if width.max(height) > THUMBNAIL_SIDE_PIXELS {
+        image = image.thumbnail(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS);
     }
     image.apply_orientation(header.orientation().map_err(|_| INVALID_JPEG)?);
 

@@ -21,7 +21,7 @@ use crate::state::AppState;
 
 const MAX_PHOTO_BYTES: usize = 8 * 1024 * 1024;
 const MAX_TEXT_FIELD_BYTES: usize = 1024;
-/// Leaves room for `stampId`, the boundaries and the part headers.
+/// Allows 16 KiB for `stampId`, the boundaries and the part headers.
 const MAX_FORM_BYTES: usize = MAX_PHOTO_BYTES + 16 * 1024;
 const MAX_PHOTOS_PER_ACCOUNT: i64 = 50_000;
 const PHOTO_TOO_LARGE: ApiError = ApiError::PayloadTooLarge {
@@ -72,7 +72,7 @@ pub fn build_multipart_config() -> MultipartFormConfig {
 pub async fn upload_photo(
     state: web::Data<AppState>,
     session: Session,
-    // The extractor's error handler never sees Content-Type errors, so all errors are taken here.
+    // The extractor's error handler receives no Content-Type errors, so all errors are converted here.
     form: actix_web::Result<MultipartForm<UploadForm>>,
 ) -> Result<web::Json<UploadResponse>, ApiError> {
     let MultipartForm(form) = form.map_err(convert_multipart_error)?;
@@ -109,7 +109,7 @@ pub async fn upload_photo(
     }
 }
 
-/// Checks that the stamp can take a photo, and returns the key of the one that it has.
+/// Checks that the stamp exists and the photo quota allows the upload. Returns its current key.
 async fn check_upload_target(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
@@ -137,9 +137,7 @@ async fn commit_photo_key(
     stamp_id: Uuid,
     photo_key: &str,
 ) -> Result<(), ApiError> {
-    let mut account = LockedAccount::acquire(&state.pool, user_id)
-        .await?
-        .ok_or(ApiError::Unauthorized)?;
+    let mut account = LockedAccount::acquire_for_request(&state.pool, user_id).await?;
     let replaced_key = check_upload_target(&mut *account.transaction, user_id, stamp_id).await?;
     // An epoch rotation during the upload has linked the photo already.
     if replaced_key.as_deref() == Some(photo_key) {
@@ -154,7 +152,7 @@ async fn commit_photo_key(
     )
     .fetch_optional(&mut *account.transaction)
     .await?
-    .context("the upload was deleted before its commit")?;
+    .context("the uploaded photo was discarded before photo_key was committed")?;
     sqlx::query!(
         "UPDATE records SET photo_key = $3, revision = $4
          WHERE user_id = $1 AND id = $2 AND type = 'stamp'",

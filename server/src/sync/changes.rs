@@ -10,7 +10,7 @@ use tokio::sync::watch;
 use tokio::time::timeout;
 use uuid::Uuid;
 
-const CHANNEL: &str = "account_changes";
+const NOTIFICATION_CHANNEL: &str = "account_changes";
 const ALL_ACCOUNTS_PAYLOAD: &str = "*";
 const PING_INTERVAL: Duration = Duration::from_secs(15);
 const PING_TIMEOUT: Duration = Duration::from_secs(5);
@@ -26,7 +26,7 @@ pub async fn publish_change_to_all_accounts(connection: &mut PgConnection) -> sq
 }
 
 async fn publish_payload(connection: &mut PgConnection, payload: &str) -> sqlx::Result<()> {
-    sqlx::query!("SELECT pg_notify($1, $2)", CHANNEL, payload)
+    sqlx::query!("SELECT pg_notify($1, $2)", NOTIFICATION_CHANNEL, payload)
         .execute(connection)
         .await?;
     Ok(())
@@ -69,7 +69,7 @@ impl ChangeListener {
     pub async fn connect(pool: &PgPool) -> sqlx::Result<Self> {
         let mut listener = PgListener::connect_with(pool).await?;
         listener.eager_reconnect(false);
-        listener.listen(CHANNEL).await?;
+        listener.listen(NOTIFICATION_CHANNEL).await?;
         Ok(Self(listener))
     }
 

@@ -75,16 +75,7 @@ async fn reconcile_account(
     report: &mut RotationReport,
 ) -> sqlx::Result<()> {
     let user_id = account.user_id;
-    let complete_keys = Vec::from_iter(listing.complete_keys.iter().cloned());
-    let cleared = sqlx::query!(
-        "UPDATE records SET photo_key = NULL
-         WHERE user_id = $1 AND photo_key IS NOT NULL AND photo_key <> ALL($2)",
-        user_id,
-        &complete_keys,
-    )
-    .execute(&mut *account.transaction)
-    .await?;
-    report.missing_photo_count += cleared.rows_affected() as usize;
+    report.missing_photo_count += clear_missing_photo_keys(&mut account, &listing).await?;
 
     let stamps = sqlx::query!(
         r#"SELECT id, photo_key, data IS NULL AS "is_purged!"
@@ -118,4 +109,21 @@ async fn reconcile_account(
     }
     report.relinked_photo_count += relink_account_photos(&mut account, now).await?;
     account.commit().await
+}
+
+/// Clears each key whose photo lacks a rendition, so that a device uploads it. Returns their count.
+async fn clear_missing_photo_keys(
+    account: &mut LockedAccount,
+    listing: &PhotoListing,
+) -> sqlx::Result<usize> {
+    let complete_keys = Vec::from_iter(listing.complete_keys.iter().cloned());
+    let update = sqlx::query!(
+        "UPDATE records SET photo_key = NULL
+         WHERE user_id = $1 AND photo_key IS NOT NULL AND photo_key <> ALL($2)",
+        account.user_id,
+        &complete_keys,
+    )
+    .execute(&mut *account.transaction)
+    .await?;
+    Ok(update.rows_affected() as usize)
 }

@@ -45,7 +45,7 @@ pub async fn stream_events(
             Err(close_code) = serve_socket(&state, &mut socket, &mut messages) => close_code,
             () = state.shutdown.cancelled() => CloseCode::Restart,
         };
-        // An error means that the peer is already gone.
+        // An error means that the peer has already disconnected.
         let _ = send_frame(socket.close(Some(close_code.into()))).await;
     });
     Ok(response)

@@ -58,7 +58,7 @@ pub async fn pull_records(
         revision: 0,
         ..latest
     });
-    // A revision from the future means that the database was restored without a rotation.
+    // A revision above the latest means that the database was restored without a rotation.
     if since.epoch != latest.epoch || since.revision > latest.revision {
         return Err(ApiError::CursorExpired);
     }

@@ -6,7 +6,7 @@ use crate::media::{discard_photos, discard_unreferenced_photos};
 
 pub const RECENTLY_DELETED_RETENTION: TimeDelta = TimeDelta::days(30);
 
-/// Purges the stamps whose time in Recently deleted is over. `updatedAt` stays unchanged, so the
+/// Purges the stamps whose retention in Recently deleted has expired. `updatedAt` stays unchanged, so the
 /// purged copy wins its tie on every device and loses to any later edit.
 pub async fn purge_deleted_stamps(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Result<()> {
     let user_ids = sqlx::query_scalar!(
@@ -32,7 +32,7 @@ async fn purge_account_stamps(mut account: LockedAccount, now: DateTime<Utc>) ->
     )
     .fetch_all(&mut *account.transaction)
     .await?;
-    let ids: Vec<_> = stamps.iter().map(|stamp| stamp.id).collect();
+    let stamp_ids: Vec<_> = stamps.iter().map(|stamp| stamp.id).collect();
     let revisions = account.allocate_revisions(stamps.len());
     let photo_keys: Vec<_> = stamps
         .into_iter()
@@ -44,13 +44,13 @@ async fn purge_account_stamps(mut account: LockedAccount, now: DateTime<Utc>) ->
          FROM unnest($2::uuid[], $3::bigint[]) AS purged (id, revision)
          WHERE user_id = $1 AND records.id = purged.id AND type = 'stamp'",
         account.user_id,
-        &ids,
+        &stamp_ids,
         &revisions,
     )
     .execute(&mut *account.transaction)
     .await?;
     account.photo_count -= photo_keys.len() as i64;
     discard_photos(&mut account, &photo_keys, now).await?;
-    discard_unreferenced_photos(&mut account, &ids, now).await?;
+    discard_unreferenced_photos(&mut account, &stamp_ids, now).await?;
     account.commit().await
 }

@@ -11,7 +11,7 @@ use super::record::{Record, RecordKey, SyncRecord};
 use super::repository::{find_records, upsert_records};
 use crate::account::LockedAccount;
 use crate::auth::Session;
-use crate::error::{ApiError, ErrorCode, ErrorResponse};
+use crate::error::{ApiError, ErrorCode, ErrorResponse, MAX_MESSAGE_CHARS};
 use crate::media::{discard_photos, discard_unreferenced_photos};
 use crate::state::AppState;
 
@@ -57,7 +57,7 @@ impl RejectedRecord {
         Self {
             label: serde_json::from_str(json.get()).unwrap_or_default(),
             code,
-            message: format!("{message:.300}"),
+            message: format!("{message:.MAX_MESSAGE_CHARS$}"),
         }
     }
 }
@@ -107,9 +107,7 @@ async fn store_records(
     response: &mut PushResponse,
 ) -> Result<(), ApiError> {
     let keys: Vec<RecordKey> = records.iter().map(|(_, record)| record.get_key()).collect();
-    let mut account = LockedAccount::acquire(&state.pool, user_id)
-        .await?
-        .ok_or(ApiError::Unauthorized)?;
+    let mut account = LockedAccount::acquire_for_request(&state.pool, user_id).await?;
     let mut batch = BatchMerge::new(find_records(&mut account, &keys).await?);
     for (json, record) in records {
         let key = record.get_key();

@@ -65,7 +65,10 @@ impl Record {
         let pushed: SyncRecord =
             serde_json::from_str(json.get()).map_err(|error| error.to_string())?;
         if pushed.record_type == RecordType::Signature && pushed.id != user_id {
-            return Err("the id of a signature must be the user id".to_owned());
+            return Err(format!(
+                "the id of a signature must be the user id {user_id}, got {}",
+                pushed.id
+            ));
         }
         let data = match (pushed.data, pushed.deleted_at) {
             (None, None) => return Err("data is required when deletedAt is null".to_owned()),

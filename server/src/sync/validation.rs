@@ -29,7 +29,11 @@ pub fn check_position(x: f64, y: f64) -> ValidationResult {
     check_range("y", y, 0.0..=1.0)
 }
 
-pub fn check_text(field: &str, text: &str, length: RangeInclusive<usize>) -> ValidationResult {
+pub fn check_text(
+    field: &str,
+    text: &str,
+    grapheme_range: RangeInclusive<usize>,
+) -> ValidationResult {
     if text.len() > MAX_TEXT_BYTES {
         let byte_count = text.len();
         return Err(format!(
@@ -40,13 +44,13 @@ pub fn check_text(field: &str, text: &str, length: RangeInclusive<usize>) -> Val
         return Err(format!("{field} must not contain NUL"));
     }
     // Every minimum is 0 or 1 and a grapheme has at least one byte, so short text is valid.
-    if length.contains(&text.len()) {
+    if grapheme_range.contains(&text.len()) {
         return Ok(());
     }
     let grapheme_count = text.graphemes(true).count();
     check_range(
         &format!("the grapheme count of {field}"),
         grapheme_count,
-        length,
+        grapheme_range,
     )
 }
