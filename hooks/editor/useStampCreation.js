@@ -37,7 +37,7 @@ function openEditor(photo, dayDate, retainSession) {
  */
 export function useStampCreation() {
   const { photoPicker } = useServices();
-  const { accountStorage, retainSession, runWithRetainedSession } = useSession();
+  const { accountStorage, getState, retainSession, runWithRetainedSession } = useSession();
   const { runWithoutLocking } = useAppLock();
   const guardWrite = useWriteGuard();
   const showToast = useToast();
@@ -59,7 +59,8 @@ export function useStampCreation() {
   }
 
   async function openPicker(dayDate, source) {
-    if (isPickingRef.current) {
+    // The source menu stays open when the session ends, and no editor could then take the photo.
+    if (isPickingRef.current || getState().user === null) {
       return;
     }
     isPickingRef.current = true;

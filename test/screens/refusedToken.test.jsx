@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { listPageElements, listPageIds } from "../../db/pages";
 import { createScrapbook } from "../../db/scrapbooks";
@@ -16,6 +16,10 @@ let diary;
 
 const findSessionNotice = () => screen.findByText(/Your session ended/);
 const advanceTimers = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+function waitForPicker() {
+  return waitFor(() => expect(diary.services.photoPicker.pickPhoto).toHaveBeenCalled());
+}
 
 /** Makes the server answer 401, and foregrounds the app so that it sends a request. */
 async function refuseToken() {
@@ -86,6 +90,7 @@ describe("while the camera is open", () => {
     renderApp(diary.services);
     await pressControl(/Friday 12 March 2027/);
     await chooseMenuAction("Camera");
+    await waitForPicker();
     await refuseToken();
   });
 
@@ -113,6 +118,17 @@ describe("while the camera is open", () => {
 
     expect(await waitForEditor()).toBeOnTheScreen();
   });
+});
+
+test("opens no camera from a menu that has outlived the session", async () => {
+  renderApp(diary.services);
+  await pressControl(/Friday 12 March 2027/);
+  await refuseToken();
+
+  await chooseMenuAction("Camera");
+
+  await advanceTimers(1000);
+  expect(diary.services.photoPicker.pickPhoto).not.toHaveBeenCalled();
 });
 
 test("shows Welcome after the Edit stamp screen has saved", async () => {
