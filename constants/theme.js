@@ -87,14 +87,9 @@ export const TEXT_VARIANTS = {
   }
 };
 
-/** Text grows to 200%. Type that is already large grows less, as in the system's own text styles. */
-export const MAX_FONT_SCALES = {
-  default: 2,
-  display: 1.3,
-  title: 1.5,
-  heading: 1.7,
-  barTitle: 1.5
-};
+export const MAX_FONT_SCALE = 2;
+/** Above this font scale, rows and grids switch to layouts with room for large text. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const RADII = { card: 30, band: 20, input: 20, chip: 18, button: 14 };
 export const GUTTERS = { card: 20, text: 30 };

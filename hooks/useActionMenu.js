@@ -1,26 +1,35 @@
 import { useActionSheet } from "@expo/react-native-action-sheet";
 import XIcon from "lucide-react-native/icons/x";
-import { useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ActionMenuSheet from "../components/Modal/ActionMenuSheet";
 import { RADII, TEXT_VARIANTS } from "../constants/theme";
+import { useDialogs } from "../contexts/DialogContext";
+import { useIsLargeText } from "./useFontScale";
 import { useTheme } from "./useTheme";
-
-// Rows of the Android menu have a fixed height, so each label must fit on one line.
-const MAX_FONT_SCALE = 1.5;
 
 /** Returns `showActionMenu({ title, actions: [{ label, icon, onPress, isDestructive }] })`. */
 export function useActionMenu() {
   const { showActionSheetWithOptions } = useActionSheet();
+  const { openDialog } = useDialogs();
+  const isLargeText = useIsLargeText();
+  const isMotionReduced = useReducedMotion();
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const { fontFamily, fontSize } = TEXT_VARIANTS.body;
 
   function renderIcon({ icon: Icon, isDestructive }) {
     return <Icon size={22} color={isDestructive ? colors.danger : colors.textMuted} />;
   }
 
-  return function showActionMenu({ title, actions }) {
+  async function showAccessibleMenu(menu) {
+    const action = await openDialog(ActionMenuSheet, menu, null);
+    action?.onPress();
+  }
+
+  function showLibraryMenu({ title, actions }) {
     showActionSheetWithOptions(
       {
         title,
@@ -35,7 +44,7 @@ export function useActionMenu() {
         icons: [...actions, { icon: XIcon }].map(renderIcon),
         destructiveColor: colors.danger,
         titleTextStyle: { ...TEXT_VARIANTS.heading, color: colors.text },
-        textStyle: { fontFamily, fontSize: fontSize * Math.min(1, MAX_FONT_SCALE / fontScale) },
+        textStyle: { fontFamily, fontSize },
         containerStyle: {
           maxHeight: height - insets.top,
           backgroundColor: colors.background,
@@ -48,5 +57,9 @@ export function useActionMenu() {
       },
       (selectedIndex) => actions[selectedIndex]?.onPress()
     );
-  };
+  }
+
+  // The library's Android menu always slides, and its rows have a fixed height.
+  const needsAccessibleMenu = Platform.OS !== "ios" && (isLargeText || isMotionReduced);
+  return needsAccessibleMenu ? showAccessibleMenu : showLibraryMenu;
 }

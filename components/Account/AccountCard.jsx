@@ -4,6 +4,7 @@ import { GUTTERS, RADII, SHADOWS } from "../../constants/theme";
 import { useEntitlement } from "../../contexts/EntitlementContext";
 import { useSession } from "../../contexts/SessionContext";
 import { getSignatureStrokes } from "../../db/signature";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTheme } from "../../hooks/useTheme";
 import { describeMembership } from "../../utils/membershipLabels";
@@ -11,11 +12,12 @@ import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
 import SignatureMark from "../Signature/SignatureMark";
 
-/** The address, the membership status and the signature. It opens Membership. */
+/** The address, the membership status and, if there is room, the signature. It opens Membership. */
 export default function AccountCard() {
   const { colors } = useTheme();
   const { user } = useSession();
   const membershipText = describeMembership(useEntitlement());
+  const isLargeText = useIsLargeText();
   const strokes = useLiveQuery(getSignatureStrokes);
   return (
     <Touchable
@@ -29,7 +31,9 @@ export default function AccountCard() {
           {membershipText}
         </AppText>
       </View>
-      {strokes && <SignatureMark strokes={strokes} width={68} color={colors.text} />}
+      {strokes && !isLargeText && (
+        <SignatureMark strokes={strokes} width={68} color={colors.text} />
+      )}
     </Touchable>
   );
 }

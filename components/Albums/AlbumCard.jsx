@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { MAX_FONT_SCALES, MIN_TARGET_SIZE } from "../../constants/theme";
+import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { formatCount } from "../../utils/text";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
@@ -10,18 +10,14 @@ import AlbumCover from "./AlbumCover";
 export default function AlbumCard({ album, width, onShowMenu }) {
   const countText = formatCount(album.stampCount, "stamp");
   return (
-    <View style={[styles.card, { width }]}>
+    <View>
       <Touchable
         aria-label={`${album.name}, ${countText}`}
         onPress={() => router.navigate(`/albums/${album.id}`)}
       >
         <AlbumCover albumId={album.id} size={width} />
         <View style={styles.text}>
-          <AppText
-            variant="heading"
-            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
-            style={styles.name}
-          >
+          <AppText variant="heading" style={styles.name}>
             {album.name}
           </AppText>
           <AppText variant="label" color="textMuted" style={styles.count}>
@@ -35,7 +31,6 @@ export default function AlbumCard({ album, width, onShowMenu }) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: "center", marginBottom: 10 },
   text: { gap: 2, paddingTop: 10, paddingBottom: 12, paddingHorizontal: 8 },
   name: { fontSize: 17, lineHeight: 22 },
   count: { marginRight: MIN_TARGET_SIZE - 12 }

@@ -28,12 +28,12 @@ export default function AlbumPickerSheet({ onClosed }) {
         style={styles.row}
       >
         <AlbumCover albumId={album.id} size={COVER_SIZE} />
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {album.name}
-        </AppText>
-        <AppText variant="label" color="textMuted">
-          {countText}
-        </AppText>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{album.name}</AppText>
+          <AppText variant="label" color="textMuted">
+            {countText}
+          </AppText>
+        </View>
       </Touchable>
     );
   }
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 6
   },
-  name: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 10, padding: GUTTERS.card },
   button: { flexGrow: 1 }
 });

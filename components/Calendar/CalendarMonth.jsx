@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { RADII } from "../../constants/theme";
 import { listStampsByMonth } from "../../db/stampQueries";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTheme } from "../../hooks/useTheme";
 import { buildMonthWeeks, listWeekdayInitials } from "../../utils/calendarMonths";
@@ -11,6 +12,7 @@ import DaySlot from "./DaySlot";
 
 export default function CalendarMonth({ month, today, weekStartIndex, slotWidth, onAddStamp }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const stamps = useLiveQuery(listStampsByMonth, month);
   const slotStyle = { width: slotWidth };
 
@@ -25,6 +27,7 @@ export default function CalendarMonth({ month, today, weekStartIndex, slotWidth,
         today={today}
         stamps={stamps?.filter((stamp) => stamp.dayDate === dayDate)}
         width={slotWidth}
+        isNumberBelow={isLargeText}
         onAddStamp={onAddStamp}
       />
     );

@@ -13,9 +13,9 @@ const SLOT_GAP = 5;
 /**
  * One day in a column of `width` points. `stamps` are the day's, oldest first, or undefined while
  * they load. A filled slot opens them, an empty one calls `onAddStamp(dayDate)`, and an empty
- * future one is disabled.
+ * future one is disabled. `isNumberBelow` moves the day number out of the slot, for large text.
  */
-export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
+export default function DaySlot({ dayDate, today, stamps, width, isNumberBelow, onAddStamp }) {
   const { colors } = useTheme();
   const { openStamps } = useStampViewer();
   const faceRef = useRef(null);
@@ -37,29 +37,28 @@ export default function DaySlot({ dayDate, today, stamps, width, onAddStamp }) {
     }
   }
 
+  const numberText = (
+    <AppText variant="chip" color={isToday ? "primary" : "textMuted"}>
+      {dayNumber}
+    </AppText>
+  );
   return (
     <Touchable
       aria-label={describeDay({ dayDate, today, stampCount: stamps?.length })}
       disabled={isDisabled}
       onPress={openDay}
       disabledStyle={styles.disabled}
-      style={[styles.target, { width, height: Math.max(size + SLOT_GAP, MIN_TARGET_SIZE) }]}
+      style={[styles.target, { width, minHeight: Math.max(size + SLOT_GAP, MIN_TARGET_SIZE) }]}
     >
       <View ref={faceRef} collapsable={false} style={[styles.face, { width: size, height: size }]}>
         {hasOutline && <View style={[styles.outline, { borderColor: colors.outline }]} />}
         {isToday && <View style={[styles.todayRing, { borderColor: colors.primary }]} />}
-        {isFilled ? (
-          <DayThumbnail stamps={stamps} dayNumber={dayNumber} size={size} />
-        ) : (
-          <AppText
-            variant="chip"
-            color={isToday ? "primary" : "textMuted"}
-            maxFontSizeMultiplier={1.6}
-          >
-            {dayNumber}
-          </AppText>
+        {isFilled && (
+          <DayThumbnail stamps={stamps} dayNumber={isNumberBelow ? null : dayNumber} size={size} />
         )}
+        {!isFilled && !isNumberBelow && numberText}
       </View>
+      {isNumberBelow && numberText}
     </Touchable>
   );
 }

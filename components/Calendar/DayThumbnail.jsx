@@ -4,22 +4,20 @@ import { useTheme } from "../../hooks/useTheme";
 import AppText from "../common/AppText";
 import StampFace from "../Stamp/StampFace";
 
-const MAX_FONT_SCALE = 1.3;
-
-/** A day's first stamp with the day number, and a count badge when the day has more. */
+/** A day's first stamp with `dayNumber`, if given, and a count badge when the day has more. */
 export default function DayThumbnail({ stamps, dayNumber, size }) {
   const { colors } = useTheme();
   return (
     <>
       <StampFace stamp={stamps[0]} size={size} hasPostmark={false} />
-      <View style={styles.dayTab}>
-        <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.number, styles.dayNumber]}>
-          {dayNumber}
-        </AppText>
-      </View>
+      {dayNumber && (
+        <View style={styles.dayTab}>
+          <AppText style={[styles.number, styles.dayNumber]}>{dayNumber}</AppText>
+        </View>
+      )}
       {stamps.length > 1 && (
         <View style={[styles.badge, { backgroundColor: colors.primary }]}>
-          <AppText color="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.number}>
+          <AppText color="onPrimary" style={styles.number}>
             {stamps.length}
           </AppText>
         </View>
@@ -49,6 +47,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: 4,
-    borderRadius: 9
+    borderRadius: 13
   }
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTERS, RADII } from "../../constants/theme";
 import { listMonthCounts } from "../../db/stampQueries";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { useLiveQuery } from "../../hooks/useLiveQuery";
 import { useTheme } from "../../hooks/useTheme";
 import { listYearCounts } from "../../utils/calendarMonths";
@@ -12,6 +13,7 @@ import BottomSheet from "../Modal/BottomSheet";
 
 export default function YearPickerSheet({ year: selectedYear, lastYear, onChange, onClosed }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const monthCounts = useLiveQuery(listMonthCounts);
   const [isVisible, setIsVisible] = useState(true);
 
@@ -25,7 +27,7 @@ export default function YearPickerSheet({ year: selectedYear, lastYear, onChange
     const countText = stampCount === 0 ? "No stamps" : formatCount(stampCount, "stamp");
     const surfaceColor = stampCount === 0 ? colors.chip : colors.sheet;
     return (
-      <View key={year} style={styles.cell}>
+      <View key={year} style={[styles.cell, { width: isLargeText ? "50%" : "33.33%" }]}>
         <Touchable
           role="radio"
           aria-checked={isSelected}
@@ -33,11 +35,7 @@ export default function YearPickerSheet({ year: selectedYear, lastYear, onChange
           onPress={() => chooseYear(year)}
           style={[styles.year, { backgroundColor: isSelected ? colors.primary : surfaceColor }]}
         >
-          <AppText
-            variant="heading"
-            color={isSelected ? "onPrimary" : "text"}
-            maxFontSizeMultiplier={1.5}
-          >
+          <AppText variant="heading" color={isSelected ? "onPrimary" : "text"}>
             {year}
           </AppText>
           <AppText
@@ -68,7 +66,7 @@ export default function YearPickerSheet({ year: selectedYear, lastYear, onChange
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", padding: GUTTERS.card - 5, paddingTop: 4 },
-  cell: { width: "33.33%", padding: 5 },
+  cell: { padding: 5 },
   year: {
     flexGrow: 1,
     alignItems: "center",

@@ -3,15 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { NO_SCROLL_ANCHORING } from "../../constants/lists";
 import { GUTTERS } from "../../constants/theme";
 import { useContentWidth } from "../../hooks/useContentWidth";
+import { useFontScale } from "../../hooks/useFontScale";
 import LoadingState from "../common/LoadingState";
 
 const COLUMN_GAP = 16;
 const LIST_PADDING = GUTTERS.card - COLUMN_GAP / 2;
 
-/** Walls or scrapbooks in columns. `records` is undefined while they load. */
+/** Albums, walls or scrapbooks in columns. `records` is undefined while they load. */
 export default function GalleryGrid({ records, minCardWidth, renderCard, emptyState }) {
   const listWidth = useContentWidth() - 2 * LIST_PADDING;
-  const columnCount = Math.max(1, Math.floor(listWidth / (minCardWidth + COLUMN_GAP)));
+  const minColumnWidth = minCardWidth * useFontScale() + COLUMN_GAP;
+  const columnCount = Math.max(1, Math.floor(listWidth / minColumnWidth));
   const cardWidth = listWidth / columnCount - COLUMN_GAP;
 
   if (!records) {

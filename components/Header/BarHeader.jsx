@@ -3,6 +3,7 @@ import XIcon from "lucide-react-native/icons/x";
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { MIN_TARGET_SIZE } from "../../constants/theme";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import AppText from "../common/AppText";
 import IconAction from "../common/IconAction";
 import { navigateBack } from "../Shell/navigation";
@@ -15,6 +16,7 @@ export default function BarHeader({
   onBack = navigateBack,
   children
 }) {
+  const isLargeText = useIsLargeText();
   const actionsWidth = Math.max(1, Children.count(children)) * MIN_TARGET_SIZE;
   return (
     <HeaderFrame>
@@ -26,7 +28,13 @@ export default function BarHeader({
         />
       </View>
       {title && (
-        <AppText role="heading" variant="barTitle" numberOfLines={2} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="barTitle"
+          numberOfLines={isLargeText ? 3 : 2}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

@@ -1,7 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import BookOpenIcon from "lucide-react-native/icons/book-open";
 import { StyleSheet, Text, View } from "react-native";
-import { COVER_COLORS, FONTS, PAPER_COLORS, SHADOWS } from "../../constants/theme";
+import {
+  COVER_COLORS,
+  FONTS,
+  MAX_COMPACT_FONT_SCALE,
+  PAPER_COLORS,
+  SHADOWS
+} from "../../constants/theme";
 import { PAGE_CANVAS } from "../../utils/canvas/canvasGeometry";
 import { getTextLength } from "../../utils/text";
 import PhotoPlaceholder from "../Stamp/PhotoPlaceholder";
@@ -52,10 +58,11 @@ export default function BookCover({ id, title, stamp, width }) {
               </PhotoPlaceholder>
             </StampFrame>
           )}
+          {/* Beyond this multiplier, GalleryGrid enlarges the whole cover. */}
           <Text
             numberOfLines={4}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={[styles.title, { fontSize }]}
           >
             {title}

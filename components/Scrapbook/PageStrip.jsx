@@ -2,6 +2,7 @@ import PlusIcon from "lucide-react-native/icons/plus";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList, { ScaleDecorator } from "react-native-draggable-flatlist";
+import { useReducedMotion } from "react-native-reanimated";
 import { GUTTERS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { playDragStartHaptic } from "../../services/haptics";
@@ -29,6 +30,7 @@ export default function PageStrip({
   onAdd
 }) {
   const { colors } = useTheme();
+  const animated = !useReducedMotion();
   const listRef = useRef(null);
   // The list needs the new order as soon as a page is dropped, before the query returns it.
   const [drop, setDrop] = useState(null);
@@ -36,8 +38,8 @@ export default function PageStrip({
   const currentIndex = pageIds.indexOf(currentPageId);
 
   const scrollToCurrentPage = () =>
-    listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5 });
-  useEffect(scrollToCurrentPage, [currentIndex]);
+    listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated });
+  useEffect(scrollToCurrentPage, [currentIndex, animated]);
 
   async function dropPage({ data, from, to }) {
     if (from !== to) {

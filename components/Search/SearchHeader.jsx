@@ -1,17 +1,19 @@
 import ChevronLeftIcon from "lucide-react-native/icons/chevron-left";
 import { StyleSheet } from "react-native";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import IconAction from "../common/IconAction";
 import SearchField from "../common/SearchField";
 import HeaderFrame from "../Header/HeaderFrame";
 import { navigateBack } from "../Shell/navigation";
 
 export default function SearchHeader({ text, onChangeText }) {
+  const isLargeText = useIsLargeText();
   return (
     <HeaderFrame isBand>
       <IconAction icon={ChevronLeftIcon} label="Back" color="onHeader" onPress={navigateBack} />
       <SearchField
         label="Search your stamps"
-        placeholder="Caption, city or album"
+        placeholder={isLargeText ? "Search" : "Caption, city or album"}
         value={text}
         autoFocus
         onChangeText={onChangeText}

@@ -14,7 +14,7 @@ function SearchResultCard({ stamp }) {
     <Touchable aria-label={describeStamp(stamp)} onPress={() => openStamps([stamp.id], faceRef)}>
       <StampSummaryCard stamp={stamp} detail={formatDayDate(stamp.dayDate)} faceRef={faceRef}>
         {cityAndAlbum !== "" && (
-          <AppText variant="label" color="primary" numberOfLines={2}>
+          <AppText variant="label" color="primary">
             {cityAndAlbum}
           </AppText>
         )}

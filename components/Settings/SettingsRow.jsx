@@ -1,5 +1,6 @@
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { useTheme } from "../../hooks/useTheme";
 import AppText from "../common/AppText";
 import Touchable from "../common/Touchable";
@@ -22,6 +23,7 @@ export default function SettingsRow({
   onToggle
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const rowProps = {
     "aria-label": value ? `${label}, ${value}` : label,
     accessibilityHint: description,
@@ -36,8 +38,9 @@ export default function SettingsRow({
             {description}
           </AppText>
         )}
+        {value && isLargeText && <AppText color="textMuted">{value}</AppText>}
       </View>
-      {value && (
+      {value && !isLargeText && (
         <AppText color="textMuted" style={styles.value}>
           {value}
         </AppText>

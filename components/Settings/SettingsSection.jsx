@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { GUTTERS, MAX_FONT_SCALES } from "../../constants/theme";
+import { GUTTERS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import AppText from "../common/AppText";
 
@@ -10,11 +10,7 @@ export default function SettingsSection({ title, children }) {
     <View style={styles.section}>
       {title && (
         <View style={[styles.header, { borderColor: colors.sheet }]}>
-          <AppText
-            role="heading"
-            variant="barTitle"
-            maxFontSizeMultiplier={MAX_FONT_SCALES.default}
-          >
+          <AppText role="heading" variant="barTitle">
             {title}
           </AppText>
         </View>

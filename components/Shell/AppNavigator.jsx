@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
 import { useSession } from "../../contexts/SessionContext";
 import { useTheme } from "../../hooks/useTheme";
+import AppStack from "./AppStack";
 
 /** A route whose guard is false redirects to the first one whose guard is true. */
 export default function AppNavigator() {
@@ -19,7 +20,7 @@ export default function AppNavigator() {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <AppStack>
         <Stack.Protected guard={user === null}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
@@ -35,7 +36,7 @@ export default function AppNavigator() {
         <Stack.Protected guard={isDiaryOpen}>
           <Stack.Screen name="(stack)" />
         </Stack.Protected>
-      </Stack>
+      </AppStack>
     </ThemeProvider>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { MAX_CONTENT_WIDTH } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import BarButton from "../common/BarButton";
+import ButtonRow from "../common/ButtonRow";
 
 export default function AppTabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useTheme();
@@ -19,7 +20,7 @@ export default function AppTabBar({ state, descriptors, navigation, insets }) {
 
   return (
     <View style={[styles.bar, barStyle]}>
-      <View role="tablist" style={styles.row}>
+      <ButtonRow role="tablist" style={styles.row}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon } = descriptors[route.key].options;
           const isSelected = index === state.index;
@@ -27,23 +28,20 @@ export default function AppTabBar({ state, descriptors, navigation, insets }) {
             <BarButton
               key={route.key}
               role="tab"
-              aria-selected={isSelected}
+              isSelected={isSelected}
               label={title}
               icon={tabBarIcon}
               color={isSelected ? "primary" : "textMuted"}
-              iconStrokeWidth={isSelected ? 2.2 : 1.8}
               onPress={() => selectTab(route)}
-              style={styles.tab}
             />
           );
         })}
-      </View>
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: 8, borderTopWidth: StyleSheet.hairlineWidth },
-  row: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", flexDirection: "row" },
-  tab: { minHeight: 54, paddingTop: 10 }
+  row: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" }
 });

@@ -29,7 +29,7 @@ export default function MissingPhoto({ stamp, size }) {
         strokeWidth={1.5}
       />
       {size >= MIN_LABELED_STAMP_SIZE && (
-        <AppText variant="label" maxFontSizeMultiplier={1.3} style={styles.label}>
+        <AppText variant="label" numberOfLines={2} adjustsFontSizeToFit style={styles.label}>
           Photo unavailable
         </AppText>
       )}
@@ -38,5 +38,5 @@ export default function MissingPhoto({ stamp, size }) {
 }
 
 const styles = StyleSheet.create({
-  label: { marginTop: 8, textAlign: "center", color: PAPER_COLORS.ink }
+  label: { maxWidth: "100%", marginTop: 8, textAlign: "center", color: PAPER_COLORS.ink }
 });

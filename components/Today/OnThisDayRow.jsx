@@ -2,6 +2,7 @@ import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII } from "../../constants/theme";
 import { useStampViewer } from "../../contexts/StampViewerContext";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { useTheme } from "../../hooks/useTheme";
 import { formatDayDate } from "../../utils/dates";
 import { formatTimeAgo } from "../../utils/onThisDay";
@@ -15,13 +16,14 @@ const STAMP_SIZE = 96;
 export default function OnThisDayRow({ stamp, today }) {
   const { colors } = useTheme();
   const { openStamps } = useStampViewer();
+  const isLargeText = useIsLargeText();
   const faceRef = useRef(null);
   const timeAgo = formatTimeAgo(stamp.dayDate, today);
   return (
     <Touchable
       aria-label={`${timeAgo}: ${describeStamp(stamp)}`}
       onPress={() => openStamps([stamp.id], faceRef)}
-      style={[styles.row, { backgroundColor: colors.sheet }]}
+      style={[styles.row, isLargeText && styles.stacked, { backgroundColor: colors.sheet }]}
     >
       <View ref={faceRef} collapsable={false}>
         <StampFace stamp={stamp} size={STAMP_SIZE} style={styles.stamp} />
@@ -31,7 +33,7 @@ export default function OnThisDayRow({ stamp, today }) {
           {timeAgo}
         </AppText>
         {stamp.caption !== "" && (
-          <AppText variant="heading" numberOfLines={3} style={styles.caption}>
+          <AppText variant="heading" style={styles.caption}>
             {stamp.caption}
           </AppText>
         )}
@@ -51,7 +53,8 @@ const styles = StyleSheet.create({
     padding: 20,
     borderRadius: RADII.card
   },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
   stamp: { transform: [{ rotate: "-3deg" }] },
-  text: { flex: 1, gap: 5 },
+  text: { flexShrink: 1, gap: 5 },
   caption: { fontSize: 18, lineHeight: 23 }
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { MIN_TARGET_SIZE } from "../../constants/theme";
 import { useContentWidth } from "../../hooks/useContentWidth";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { formatDayDate } from "../../utils/dates";
 import DaySlot from "../Calendar/DaySlot";
 import AppText from "../common/AppText";
@@ -9,6 +10,7 @@ const SIDE_MARGIN = 20;
 
 /** A row of slots for `dayDates`, filled from `stamps`. */
 export default function RecentDays({ dayDates, today, stamps, onAddStamp }) {
+  const isLargeText = useIsLargeText();
   const availableWidth = useContentWidth() - 2 * SIDE_MARGIN;
   const columnWidth = Math.max(availableWidth / dayDates.length, MIN_TARGET_SIZE);
   return (
@@ -23,6 +25,7 @@ export default function RecentDays({ dayDates, today, stamps, onAddStamp }) {
             today={today}
             stamps={stamps.filter((stamp) => stamp.dayDate === dayDate)}
             width={columnWidth}
+            isNumberBelow={isLargeText}
             onAddStamp={onAddStamp}
           />
         </View>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { PAPER_COLORS } from "../../constants/theme";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { calculateCaptionFontSize, CAPTION_LINE_HEIGHT } from "../../utils/captionFit";
 import { formatDayDate } from "../../utils/dates";
 import { PHOTO_INSET_RATIO } from "../../utils/stampGeometry";
@@ -14,10 +15,13 @@ const POSTMARK_RATIO = 0.29;
 const CAPTION_HEIGHT_RATIO = 0.36;
 const MAX_CAPTION_FONT_RATIO = 0.078;
 const DETAIL_FONT_RATIO = 0.041;
-// The paper cannot grow with the system font size, so its text shrinks again where it overflows.
-const FITTED_TEXT_PROPS = { adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
+
+const MIN_DETAIL_FONT_SIZE = 12;
 
 export default function StampBack({ stamp, size }) {
+  const isLargeText = useIsLargeText();
+  // The paper cannot grow: its text shrinks where it overflows, and StampDetails shows large text.
+  const textProps = { allowFontScaling: !isLargeText, adjustsFontSizeToFit: true };
   const inset = size * PHOTO_INSET_RATIO;
   const padding = size * PADDING_RATIO;
   const caption = stamp.caption.replace(/\s+/g, " ");
@@ -28,13 +32,13 @@ export default function StampBack({ stamp, size }) {
     maxFontSize: size * MAX_CAPTION_FONT_RATIO
   });
   const lineHeight = fontSize * CAPTION_LINE_HEIGHT;
-  const detailFontSize = Math.max(12, size * DETAIL_FONT_RATIO);
+  const detailFontSize = Math.max(isLargeText ? 0 : MIN_DETAIL_FONT_SIZE, size * DETAIL_FONT_RATIO);
   const detailStyle = [styles.detail, { fontSize: detailFontSize }];
 
   return (
     <StampPaper size={size} color={PAPER_COLORS.stampBack}>
       <View style={[styles.frame, { inset, padding }]}>
-        <AppText variant="eyebrow" maxFontSizeMultiplier={1.3} style={styles.number}>
+        <AppText {...textProps} variant="eyebrow" numberOfLines={1} style={styles.number}>
           {formatStampNumber(stamp)}
         </AppText>
         <View style={styles.captionArea}>
@@ -44,7 +48,7 @@ export default function StampBack({ stamp, size }) {
             ))
           ) : (
             <AppText
-              {...FITTED_TEXT_PROPS}
+              {...textProps}
               variant="heading"
               numberOfLines={Math.floor(captionHeight / lineHeight)}
               style={[styles.caption, { fontSize }]}
@@ -55,14 +59,14 @@ export default function StampBack({ stamp, size }) {
         </View>
         <View style={styles.footer}>
           <View style={styles.details}>
-            <AppText {...FITTED_TEXT_PROPS} numberOfLines={1} style={detailStyle}>
+            <AppText {...textProps} numberOfLines={1} style={detailStyle}>
               {formatDayDate(stamp.dayDate, "EEEE")}
             </AppText>
-            <AppText {...FITTED_TEXT_PROPS} numberOfLines={1} style={detailStyle}>
+            <AppText {...textProps} numberOfLines={1} style={detailStyle}>
               {formatDayDate(stamp.dayDate)}
             </AppText>
             {stamp.albumName && (
-              <AppText {...FITTED_TEXT_PROPS} numberOfLines={2} style={detailStyle}>
+              <AppText {...textProps} numberOfLines={2} style={detailStyle}>
                 {`Album: ${stamp.albumName}`}
               </AppText>
             )}

@@ -6,22 +6,27 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTERS } from "../../constants/theme";
 import { useFlipMotion } from "../../hooks/motion/useFlipMotion";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useTheme } from "../../hooks/useTheme";
 import IconAction from "../common/IconAction";
 import SwipeArea from "../common/SwipeArea";
 import FlipCard from "./FlipCard";
+import StampDetails from "./StampDetails";
 import ViewerActions from "./ViewerActions";
 import ViewerPager from "./ViewerPager";
 
 const MAX_CARD_SIZE = 440;
 // The height of the row above the card and the toolbar below it, with their gaps.
 const CONTROLS_HEIGHT = 190;
+// With large text, the card shares its height with StampDetails.
+const LARGE_TEXT_CARD_RATIO = 0.42;
 
 export default function ViewerOverlay({ stamps, initialStampId, sourceFrame, onClosed }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const [selection, setSelection] = useState({ stampId: initialStampId, index: 0 });
   const [cardFrame, setCardFrame] = useState(null);
   // When the displayed stamp is deleted, the one that now has its index replaces it.
@@ -30,11 +35,10 @@ export default function ViewerOverlay({ stamps, initialStampId, sourceFrame, onC
     stamps[Math.min(selection.index, stamps.length - 1)];
   const index = stamps.indexOf(stamp);
   const motion = useFlipMotion({ sourceFrame, cardFrame, onClosed });
-  const size = Math.min(
-    width - 2 * GUTTERS.text,
-    height - insets.top - insets.bottom - CONTROLS_HEIGHT,
-    MAX_CARD_SIZE
-  );
+  const columnWidth = Math.min(width - 2 * GUTTERS.text, MAX_CARD_SIZE);
+  const freeHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const size = Math.min(columnWidth, freeHeight * (isLargeText ? LARGE_TEXT_CARD_RATIO : 1));
+  const controlStyle = [{ width: isLargeText ? columnWidth : size }, motion.fadeStyle];
   useHardwareBack(true, motion.closeCard);
 
   function moveSelection(offset) {
@@ -64,10 +68,7 @@ export default function ViewerOverlay({ stamps, initialStampId, sourceFrame, onC
           style={styles.scrim}
         />
       </Animated.View>
-      <Animated.View
-        pointerEvents="box-none"
-        style={[styles.topRow, { width: size }, motion.fadeStyle]}
-      >
+      <Animated.View pointerEvents="box-none" style={[styles.topRow, controlStyle]}>
         {stamps.length > 1 && (
           <ViewerPager index={index} stampCount={stamps.length} onMove={moveSelection} />
         )}
@@ -82,7 +83,8 @@ export default function ViewerOverlay({ stamps, initialStampId, sourceFrame, onC
       >
         <FlipCard stamp={stamp} size={size} motion={motion} />
       </SwipeArea>
-      <Animated.View style={[styles.actions, { width: size }, motion.fadeStyle]}>
+      <Animated.View style={[styles.actions, controlStyle]}>
+        {isLargeText && <StampDetails key={stamp.id} stamp={stamp} />}
         <ViewerActions stamp={stamp} />
       </Animated.View>
     </View>
@@ -95,5 +97,5 @@ const styles = StyleSheet.create({
   topRow: { flexDirection: "row", marginBottom: 18 },
   closeButton: { marginLeft: "auto", borderRadius: 22 },
   card: { zIndex: 1 },
-  actions: { marginTop: 28 }
+  actions: { flexShrink: 1, gap: 10, marginTop: 24, marginBottom: 4 }
 });

@@ -20,11 +20,15 @@ export default function WallCard({ record: { id, name }, width, detail, onPress,
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <Touchable aria-label={`${name}, ${detailText}`} onPress={onPress} style={styles.button}>
         <WallPreview items={items} width={width} />
-        <View style={[styles.footer, onMenuPress && styles.footerBesideMenu]}>
+        <View style={styles.footer}>
           <AppText variant="heading" style={styles.name}>
             {name}
           </AppText>
-          <AppText variant="detail" color="textMuted">
+          <AppText
+            variant="detail"
+            color="textMuted"
+            style={onMenuPress && styles.detailBesideMenu}
+          >
             {detailText}
           </AppText>
         </View>
@@ -47,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTERS.card,
     paddingVertical: 14
   },
-  footerBesideMenu: { paddingRight: MIN_TARGET_SIZE + 12 },
+  detailBesideMenu: { marginRight: MIN_TARGET_SIZE - 8 },
   name: { maxWidth: "100%" },
   menu: { right: 10, bottom: 4 }
 });

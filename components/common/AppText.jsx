@@ -1,5 +1,5 @@
 import { Text } from "react-native";
-import { MAX_FONT_SCALES, TEXT_VARIANTS } from "../../constants/theme";
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 
 /** `variant` is a key of TEXT_VARIANTS and `color` is the name of a theme color. */
@@ -11,7 +11,7 @@ export default function AppText({ variant = "body", color = "text", style, ...te
   const variantStyle = textProps.adjustsFontSizeToFit ? fontStyle : { ...fontStyle, lineHeight };
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALES.default}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[variantStyle, { color: colors[color] }, style]}
       {...textProps}
     />

@@ -1,37 +1,35 @@
 import { StyleSheet } from "react-native";
-import { MIN_TARGET_SIZE } from "../../constants/theme";
+import { MIN_TARGET_SIZE, RADII } from "../../constants/theme";
+import { useIsLargeText } from "../../hooks/useFontScale";
 import { useTheme } from "../../hooks/useTheme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
-// Up to five labels share one row. On iOS a long press shows the label at the full text size.
-const MAX_FONT_SCALE = 1.25;
-
-/** An icon above its label, in the tab bar or a toolbar. `color` is the name of a theme color. */
-export default function BarButton({
-  label,
-  icon: Icon,
-  color,
-  iconStrokeWidth,
-  style,
-  ...touchableProps
-}) {
+/**
+ * An icon above its label, in a ButtonRow. With large text it is the label alone. `color` is the
+ * name of a theme color.
+ */
+export default function BarButton({ label, icon: Icon, color, isSelected, ...touchableProps }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const labelOnlyStyle = [styles.labelOnly, isSelected && { backgroundColor: colors.sheet }];
   return (
     <Touchable
       aria-label={label}
+      aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      style={[styles.button, style]}
+      style={[styles.button, isLargeText ? labelOnlyStyle : styles.withIcon]}
       {...touchableProps}
     >
-      <Icon size={23} strokeWidth={iconStrokeWidth} color={colors[color]} />
+      {!isLargeText && (
+        <Icon size={23} strokeWidth={isSelected ? 2.3 : 1.9} color={colors[color]} />
+      )}
       <AppText
         variant="label"
         color={color}
         numberOfLines={label.split(" ").length}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -42,13 +40,14 @@ export default function BarButton({
 
 const styles = StyleSheet.create({
   // Each button grows from the width of its label, so that the longest label fits a narrow display.
-  button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: MIN_TARGET_SIZE,
-    alignItems: "center",
-    gap: 4,
-    paddingHorizontal: 2
+  button: { flexGrow: 1, flexShrink: 1, alignItems: "center", paddingHorizontal: 2 },
+  withIcon: { minWidth: MIN_TARGET_SIZE, minHeight: 54, gap: 4, paddingTop: 10 },
+  // The minimum width limits a line to three buttons.
+  labelOnly: {
+    minWidth: "26%",
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: "center",
+    borderRadius: RADII.button
   },
   label: { fontSize: 11, textAlign: "center" }
 });

@@ -21,7 +21,7 @@ export default function Chip({ label, accessibilityLabel, icon: Icon, isSelected
     >
       <View style={[styles.pill, surfaceStyle]}>
         {Icon && <Icon size={15} color={colors[foreground]} />}
-        <AppText variant="chip" color={foreground} numberOfLines={1} style={styles.label}>
+        <AppText variant="chip" color={foreground} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -30,7 +30,7 @@ export default function Chip({ label, accessibilityLabel, icon: Icon, isSelected
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: 280, justifyContent: "center" },
+  target: { minHeight: MIN_TARGET_SIZE, maxWidth: "100%", justifyContent: "center" },
   pill: {
     minHeight: 36,
     minWidth: MIN_TARGET_SIZE,
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: 2,
     borderRadius: RADII.chip
   },
   label: { flexShrink: 1 }

@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput, View } from "react-native";
-import { FONTS, MAX_FONT_SCALES, RADII, SHADOWS } from "../../constants/theme";
+import { FONTS, MAX_FONT_SCALE, RADII, SHADOWS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import { getTextLength, isTextWithinLimit, sanitizeText } from "../../utils/text";
 import AppText from "./AppText";
@@ -20,7 +20,7 @@ export default function CountedTextField({ label, value, maxLength, style, ...in
         <TextInput
           aria-label={label}
           value={value}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.heading}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           selectionColor={colors.accent}

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTERS } from "../../constants/theme";
+import { useFontScale } from "../../hooks/useFontScale";
 import StampIllustration from "../Stamp/StampIllustration";
 import AppText from "./AppText";
 
@@ -7,7 +8,7 @@ const ACTIONS_WIDTH = 260;
 
 /** Fills the screen with an illustration, a title, one sentence and `children` (the next action). */
 export default function EmptyState({ icon, title, message, children }) {
-  const actionsStyle = { maxWidth: ACTIONS_WIDTH * useWindowDimensions().fontScale };
+  const actionsStyle = { maxWidth: ACTIONS_WIDTH * useFontScale() };
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <StampIllustration icon={icon} />

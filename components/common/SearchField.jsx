@@ -1,7 +1,7 @@
 import SearchIcon from "lucide-react-native/icons/search";
 import XIcon from "lucide-react-native/icons/x";
 import { StyleSheet, TextInput, View } from "react-native";
-import { FONTS, MAX_FONT_SCALES, MIN_TARGET_SIZE } from "../../constants/theme";
+import { FONTS, MAX_FONT_SCALE, MIN_TARGET_SIZE } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import IconAction from "./IconAction";
 
@@ -21,7 +21,7 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALES.barTitle}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         selectionColor={colors.accent}

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { RADII, SHADOWS } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import BarButton from "./BarButton";
+import ButtonRow from "./ButtonRow";
 
 /** A floating row of `actions`: { label, icon, onPress, disabled, isDestructive }. */
 export default function Toolbar({ actions, style }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.toolbar, { backgroundColor: colors.surface }, style]}>
+    <ButtonRow style={[styles.toolbar, { backgroundColor: colors.surface }, style]}>
       {actions.map(({ label, icon, onPress, disabled, isDestructive }) => (
         <BarButton
           key={label}
@@ -16,19 +17,18 @@ export default function Toolbar({ actions, style }) {
           color={isDestructive ? "danger" : "text"}
           disabled={disabled}
           onPress={() => onPress()}
-          style={styles.action}
         />
       ))}
-    </View>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: {
-    flexDirection: "row",
+    paddingTop: 3,
+    paddingBottom: 8,
     paddingHorizontal: 8,
     borderRadius: RADII.card,
     boxShadow: SHADOWS.card
-  },
-  action: { paddingTop: 13, paddingBottom: 10 }
+  }
 });
