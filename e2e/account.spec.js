@@ -1,11 +1,19 @@
-import { createAccount, expect, relaunchApp, signInWithEmail, test } from "./fixtures";
+import {
+  createAccount,
+  expect,
+  getButton,
+  relaunchApp,
+  signInWithEmail,
+  tapButton,
+  test
+} from "./fixtures";
 
 const SEED = { stampCount: 1, hasStampToday: true, stampFields: [{ caption: "Rainy walk" }] };
 
 async function openSyncedSettings(page, openApp, server) {
   const account = await createAccount(server);
   await openApp({ account, seed: SEED, path: "/settings" });
-  await expect(page.getByRole("button", { name: "Sync, Up to date" })).toBeVisible();
+  await expect(getButton(page, "Sync, Up to date")).toBeVisible();
   return account;
 }
 
@@ -16,9 +24,9 @@ test("signing out and in again keeps the diary and skips setup", async ({
 }) => {
   const account = await openSyncedSettings(page, openApp, server);
 
-  await page.getByRole("button", { name: "Sign out" }).tap();
-  await page.getByRole("button", { name: "Yes, sign out" }).tap();
-  await expect(page.getByRole("button", { name: "Sign in with email" })).toBeVisible();
+  await tapButton(page, "Sign out");
+  await tapButton(page, "Yes, sign out");
+  await expect(getButton(page, "Sign in with email")).toBeVisible();
   await signInWithEmail(page, server, account.user.authSubject);
 
   await expect(page.getByText("Rainy walk")).toBeVisible();
@@ -36,8 +44,8 @@ test("deleting the account empties the server and the device", async ({
       user.id
     );
 
-  await page.getByRole("button", { name: "Delete account" }).tap();
-  await page.getByRole("button", { name: "Delete everything" }).tap();
+  await tapButton(page, "Delete account");
+  await tapButton(page, "Delete everything");
 
   await expect(page.getByText(/Your account and diary have been deleted/)).toBeVisible();
   await expect.poll(listUserKeys).toEqual([]);
@@ -56,7 +64,7 @@ test("a diary whose account was deleted elsewhere can join the new account", asy
   await expect(page.getByText(/Your session ended/)).toBeVisible();
 
   await signInWithEmail(page, server, email);
-  await page.getByRole("button", { name: "Add it to my account" }).tap();
+  await tapButton(page, "Add it to my account");
   await expect(page.getByText("Rainy walk")).toBeVisible();
 
   const newAccount = await server.signIn(email);

@@ -1,4 +1,12 @@
-import { createAccount, expect, pressAndHold, relaunchApp, test } from "./fixtures";
+import {
+  createAccount,
+  expect,
+  getButton,
+  pressAndHold,
+  relaunchApp,
+  tapButton,
+  test
+} from "./fixtures";
 
 // The seed files its first three stamps under Everyday, Pets and Travel.
 const SEED = {
@@ -7,7 +15,6 @@ const SEED = {
   stampFields: [{ caption: "Sunset" }, { caption: "Dogs" }, { caption: "Peak" }]
 };
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getStampCells = (page) => page.getByRole("button", { name: /No\. \d+ \/ Mar$/ });
 
 test("filtering by an album shows only its stamps", async ({ page, openApp }) => {
@@ -24,15 +31,15 @@ test("stamps moved to a new album are in it after a restart", async ({ page, ope
   await openApp({ path: "/collection", seed: SEED });
   await expect(getStampCells(page)).toHaveCount(3);
 
-  await pressAndHold(page.getByRole("button", { name: /^Dogs,/ }), page.getByText("1 selected"));
+  await pressAndHold(getButton(page, /^Dogs,/), page.getByText("1 selected"));
   await page.getByRole("checkbox", { name: /^Peak,/ }).tap();
-  await getButton(page, "Move to album").tap();
-  await getButton(page, "New album").tap();
+  await tapButton(page, "Move to album");
+  await tapButton(page, "New album");
   await page.getByLabel("Album name").fill("Outdoors");
-  await getButton(page, "Create album").tap();
+  await tapButton(page, "Create album");
   await expect(page.getByText("Moved 2 stamps to Outdoors")).toBeVisible();
   await relaunchApp(page, "/albums");
-  await getButton(page, "Outdoors, 2 stamps").tap();
+  await tapButton(page, "Outdoors, 2 stamps");
 
   await expect(getStampCells(page)).toHaveCount(2);
 });
@@ -44,12 +51,12 @@ test("deleting the filtered album returns the Collection to all stamps", async (
   await openApp({ path: "/collection", seed: SEED });
   await page.getByRole("radio", { name: "Pets, 1 stamp" }).tap();
 
-  await getButton(page, "Albums").tap();
-  await getButton(page, "Options for Pets").tap();
+  await tapButton(page, "Albums");
+  await tapButton(page, "Options for Pets");
   await page.getByText("Delete album", { exact: true }).tap();
-  await getButton(page, "Delete album").tap();
+  await tapButton(page, "Delete album");
   await expect(getButton(page, "Pets, 1 stamp")).toBeHidden();
-  await getButton(page, "Back").tap();
+  await tapButton(page, "Back");
 
   await expect(page.getByRole("radio", { name: "All, 3 stamps" })).toBeChecked();
   await expect(getStampCells(page)).toHaveCount(3);
@@ -65,13 +72,13 @@ test("a stamp deleted on one device is restored on another", async ({
   await openApp({ account, path: "/collection", seed: SEED });
   const otherPage = await openDevice({ account, path: "/recently-deleted" });
 
-  await page.getByRole("button", { name: /^Dogs,/ }).tap();
-  await getButton(page, "Delete").tap();
-  await getButton(page, "Delete stamp").tap();
+  await tapButton(page, /^Dogs,/);
+  await tapButton(page, "Delete");
+  await tapButton(page, "Delete stamp");
   await expect(page.getByRole("radio", { name: "All, 2 stamps" })).toBeVisible();
   await otherPage.getByRole("button", { name: /^Restore Dogs/ }).tap();
 
-  await expect(page.getByRole("button", { name: /^Dogs,/ })).toBeVisible();
+  await expect(getButton(page, /^Dogs,/)).toBeVisible();
 });
 
 test("search loads further results as the list scrolls", async ({ page, openApp }) => {

@@ -1,4 +1,12 @@
-import { choosePhoto, dragFinger, expect, generateJpeg, setClock, test } from "./fixtures";
+import {
+  choosePhoto,
+  dragFinger,
+  expect,
+  generateJpeg,
+  setClock,
+  tapButton,
+  test
+} from "./fixtures";
 
 const SEED = { stampCount: 1, stampFields: [{ dayDate: "2027-03-12", caption: "Rainy walk" }] };
 const SWIPE_RIGHT = [
@@ -48,7 +56,7 @@ test("a stamp added to an empty past day carries that date", async ({ page, open
 
   await getSlot(page, "Wednesday 3 March 2027, no stamp").tap();
   await choosePhoto(page.getByText("Library", { exact: true }), await generateJpeg());
-  await page.getByRole("button", { name: "Save stamp" }).tap();
+  await tapButton(page, "Save stamp");
   await getSlot(page, "Wednesday 3 March 2027, 1 stamp").tap();
 
   await expect(page.getByRole("dialog").getByText("3 March 2027")).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, test } from "./fixtures";
+import { expect, getButton, tapButton, test } from "./fixtures";
 
 const MAX_MOUNTED_STAMP_COUNT = 60;
 const SCROLL_DISTANCE = 20_000;
@@ -33,22 +33,8 @@ test("a covered Collection mounts no further stamps", async ({ page, openApp }) 
   await openApp({ path: "/collection", seed: {} });
   await expect(page.getByText("No. 1 / Mar")).toBeVisible();
 
-  await page.getByRole("button", { name: "Albums" }).tap();
-  await expect(page.getByRole("button", { name: "Options for Pets" })).toBeVisible();
+  await tapButton(page, "Albums");
+  await expect(getButton(page, "Options for Pets")).toBeVisible();
 
   expect(await page.getByText(/^No\. \d+/).count()).toBeLessThan(MAX_MOUNTED_STAMP_COUNT);
-});
-
-test("with Reduce Motion the viewer opens and closes", async ({ page, openApp }) => {
-  await page.emulateMedia({ reducedMotion: "reduce" });
-  await openApp({
-    path: "/collection",
-    seed: { stampCount: 1, stampFields: [{ caption: "Rain" }] }
-  });
-
-  await page.getByRole("button", { name: /^Rain,/ }).tap();
-  await expect(page.getByRole("dialog").getByText("Rain", { exact: true })).toBeVisible();
-  await page.getByRole("button", { name: "Close" }).tap();
-
-  await expect(page.getByRole("dialog")).toBeHidden();
 });

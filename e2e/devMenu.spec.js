@@ -1,13 +1,10 @@
-import { expect, relaunchApp, test } from "./fixtures";
+import { expect, getButton, relaunchApp, tapButton, test } from "./fixtures";
 
 async function applyDevChoice(page, choiceName) {
-  await page.getByRole("button", { name: "Dev menu" }).tap();
+  await tapButton(page, "Dev menu");
   await page.getByRole("radio", { name: choiceName }).tap();
-  await Promise.all([
-    page.waitForEvent("load"),
-    page.getByRole("button", { name: "Apply and restart" }).tap()
-  ]);
-  await page.getByRole("button", { name: "Dev menu" }).waitFor();
+  await Promise.all([page.waitForEvent("load"), tapButton(page, "Apply and restart")]);
+  await getButton(page, "Dev menu").waitFor();
 }
 
 test("loads the seed diary into the signed-in account", async ({ page, openApp }) => {
@@ -25,5 +22,5 @@ test("changes the entitlement that the app reads", async ({ page, openApp }) => 
   await applyDevChoice(page, "Trial");
   await relaunchApp(page, "/settings");
 
-  await expect(page.getByRole("button", { name: /Free trial until/ })).toBeVisible();
+  await expect(getButton(page, /Free trial until/)).toBeVisible();
 });

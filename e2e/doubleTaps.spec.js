@@ -1,8 +1,16 @@
-import { buildSeedId, choosePhoto, expect, getSamplePhotoPath, pressTwice, test } from "./fixtures";
+import {
+  buildSeedId,
+  choosePhoto,
+  expect,
+  getButton,
+  getSamplePhotoPath,
+  pressTwice,
+  tapButton,
+  test
+} from "./fixtures";
 
 const SEED = { stampCount: 12, hasStampToday: false };
 
-const getButton = (page, name) => page.getByRole("button", { name });
 const getSelectedTab = (page) => page.getByRole("tab", { selected: true });
 
 for (const [path, buttonName, tabName] of [
@@ -15,7 +23,7 @@ for (const [path, buttonName, tabName] of [
     await openApp({ path, seed: SEED });
 
     await pressTwice(getButton(page, buttonName));
-    await getButton(page, /^Back$/).tap();
+    await tapButton(page, /^Back$/);
 
     await expect(getSelectedTab(page)).toHaveText(tabName);
   });
@@ -25,7 +33,7 @@ test("a double tap without a membership opens one Paywall", async ({ page, openA
   await openApp({ billing: { status: "expired" } });
 
   await pressTwice(getButton(page, "Camera"));
-  await getButton(page, "Close").tap();
+  await tapButton(page, "Close");
 
   await expect(getSelectedTab(page)).toHaveText("Collection");
 });
@@ -46,7 +54,7 @@ test("a double tap on Create makes one wall", async ({ page, openApp }) => {
   await page.getByRole("textbox").fill("Spring");
 
   await pressTwice(getButton(page, "Create wall"));
-  await getButton(page, /^Back$/).tap();
+  await tapButton(page, /^Back$/);
 
   await expect(getButton(page, /^Spring, /)).toHaveCount(1);
 });

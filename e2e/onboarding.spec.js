@@ -2,8 +2,10 @@ import {
   createAccount,
   drawSignature,
   expect,
+  getButton,
   relaunchApp,
   signInWithEmail,
+  tapButton,
   test
 } from "./fixtures";
 
@@ -18,14 +20,14 @@ test("a new user signs in, draws a mark, starts the trial and keeps it after a r
 
   await signInWithEmail(page, server, "newcomer@example.com");
   await expect(page.getByRole("heading", { name: "Draw your mark" })).toBeVisible();
-  await expect(page.getByRole("button", { name: "Save" })).toBeDisabled();
+  await expect(getButton(page, "Save")).toBeDisabled();
   await drawSignature(page);
-  await page.getByRole("button", { name: "Save" }).tap();
-  await page.getByRole("button", { name: "Start my free week" }).tap();
+  await tapButton(page, "Save");
+  await tapButton(page, "Start my free week");
   await expect(getSelectedTab(page)).toHaveText("Today");
 
   await relaunchApp(page);
-  await page.getByRole("button", { name: "Settings" }).tap();
+  await tapButton(page, "Settings");
   await expect(page.getByText(/Free trial until/)).toBeVisible();
 });
 
@@ -34,7 +36,7 @@ test("a tap on the pad is a mark that the server accepts", async ({ page, openAp
   await openApp({ account, billing: "server" });
 
   await page.getByRole("img", { name: /Drawing pad/ }).tap();
-  await page.getByRole("button", { name: "Save" }).tap();
+  await tapButton(page, "Save");
 
   await expect
     .poll(async () => (await account.sendRequest("GET", "/sync/records")).records)
@@ -48,13 +50,13 @@ test("a plan that needs payment is refused, and closing shows the Collection", a
 }) => {
   const account = await createAccount(server, { onboardingDone: false });
   await openApp({ account, billing: "server" });
-  await page.getByRole("button", { name: "Use a ready-made mark" }).tap();
-  await page.getByRole("button", { name: "Save" }).tap();
+  await tapButton(page, "Use a ready-made mark");
+  await tapButton(page, "Save");
 
   await page.getByRole("radio", { name: /Weekly/ }).tap();
-  await page.getByRole("button", { name: "Continue with Weekly" }).tap();
+  await tapButton(page, "Continue with Weekly");
   await expect(page.getByText(/can’t take payments yet/)).toBeVisible();
-  await page.getByRole("button", { name: "Close" }).tap();
+  await tapButton(page, "Close");
 
   await expect(getSelectedTab(page)).toHaveText("Collection");
 });
@@ -66,7 +68,7 @@ test("Restore finds a membership that the operator granted", async ({ page, open
   const email = account.user.authSubject;
   await server.runCommand("grant-membership", "--email", email, "--product", "yearly");
 
-  await page.getByRole("button", { name: "Restore" }).tap();
+  await tapButton(page, "Restore");
 
   await expect(page.getByText(/Yearly member until/)).toBeVisible();
 });

@@ -1,21 +1,28 @@
-import { buildSeedId, dragFinger, expect, getCenter, pinchFingers, test } from "./fixtures";
+import {
+  buildSeedId,
+  dragFinger,
+  expect,
+  getButton,
+  getCenter,
+  pinchFingers,
+  tapButton,
+  test
+} from "./fixtures";
 import { addFirstStamp, expectPose, getCanvasElement, getCanvasPoint } from "./fixtures/canvas";
 
 const SCRAPBOOK_PATH = `/scrapbooks/${buildSeedId("scrapbook", 0)}`;
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-
 test.beforeEach(({ openApp }) => openApp({ path: SCRAPBOOK_PATH, seed: { stampCount: 30 } }));
 
 test("adds a stamp, a caption and the signature, and moves each", async ({ page }) => {
-  await getButton(page, "Add page").tap();
+  await tapButton(page, "Add page");
   await expect(page.getByText("A fresh page")).toBeVisible();
   await addFirstStamp(page, "Stamp");
-  await getButton(page, "Caption").tap();
+  await tapButton(page, "Caption");
   await page.getByRole("textbox", { name: "Caption" }).fill("Low tide");
-  await getButton(page, "Add caption").tap();
+  await tapButton(page, "Add caption");
   await expect(getCanvasElement(page, "Caption: Low tide")).toBeVisible();
-  await getButton(page, "My mark").tap();
+  await tapButton(page, "My mark");
   await expect(getCanvasElement(page, "Your mark")).toBeVisible();
   const positions = [
     { x: 0.88, y: 0.5 },
@@ -32,8 +39,8 @@ test("adds a stamp, a caption and the signature, and moves each", async ({ page 
     await expect(getButton(page, "Remove")).toHaveCount(0);
   }
 
-  await getButton(page, "Page 1 of 4").tap();
-  await getButton(page, "Page 4 of 4").tap();
+  await tapButton(page, "Page 1 of 4");
+  await tapButton(page, "Page 4 of 4");
   await expect(getCanvasElement(page)).toHaveCount(3);
   for (const [index, position] of positions.entries()) {
     await expectPose(getCanvasElement(page).nth(index), position);
@@ -50,7 +57,7 @@ test("rotates and scales with two fingers at once", async ({ page }) => {
 });
 
 test("wraps a caption identically at widths of 320 and 430", async ({ page }) => {
-  await getButton(page, "Page 2 of 3").tap();
+  await tapButton(page, "Page 2 of 3");
   const caption = getCanvasElement(page, "Caption: No signal");
   const canvas = page.getByTestId("canvas");
   async function measureLines() {

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import sharp from "sharp";
-import { buildSeedId, expect, test } from "./fixtures";
+import { buildSeedId, expect, getButton, tapButton, test } from "./fixtures";
 import { shareFile } from "./fixtures/archives";
 
 const SEED = { stampCount: 24, stampFields: [{ caption: "Sunrise, 海辺, نزهة 🐕" }] };
@@ -14,7 +14,7 @@ async function saveSharedFile(control) {
 }
 
 async function findScrapbookAction(page, label) {
-  await page.getByRole("button", { name: "Scrapbook options" }).tap();
+  await tapButton(page, "Scrapbook options");
   return page.getByText(label);
 }
 
@@ -32,9 +32,9 @@ test("a shared stamp is a transparent PNG with its photo at full size", async ({
   openApp
 }) => {
   await openApp({ path: "/collection", seed: SEED });
-  await page.getByRole("button", { name: /^Sunrise,/ }).tap();
+  await tapButton(page, /^Sunrise,/);
 
-  const picture = sharp(await saveSharedFile(page.getByRole("button", { name: "Share" })));
+  const picture = sharp(await saveSharedFile(getButton(page, "Share")));
 
   const { width, exif } = await picture.metadata();
   expect(width).toBeGreaterThan(2100);
@@ -49,7 +49,7 @@ test("a shared stamp is a transparent PNG with its photo at full size", async ({
 test("a shared wall has the wall's proportions", async ({ page, openApp }) => {
   await openApp({ path: `/walls/${buildSeedId("wall", 0)}`, seed: SEED });
 
-  const filePath = await saveSharedFile(page.getByRole("button", { name: "Share wall" }));
+  const filePath = await saveSharedFile(getButton(page, "Share wall"));
 
   expect(await sharp(filePath).metadata()).toMatchObject({ width: 1800, height: 3000 });
 });
@@ -75,7 +75,7 @@ test("a printed scrapbook has its photos and one sheet a page", async ({ page, o
 test("a printed month fits on one sheet, with its photos", async ({ page, openApp }) => {
   await openApp({ path: "/collection", seed: { stampCount: 8 } });
 
-  const htmlPath = await saveSharedFile(page.getByRole("button", { name: "Print March 2027" }));
+  const htmlPath = await saveSharedFile(getButton(page, "Print March 2027"));
 
   const pdfSource = await renderPdfSource(page, htmlPath);
   expect(countPdfPages(pdfSource)).toBe(1);

@@ -2,14 +2,14 @@ import {
   choosePhoto,
   createAccount,
   expect,
+  getButton,
   getSamplePhotoPath,
   relaunchApp,
+  tapButton,
   test
 } from "./fixtures";
 
 const EIFFEL_TOWER = { latitude: 48.8584, longitude: 2.2945 };
-
-const getButton = (page, name) => page.getByRole("button", { name });
 
 async function openEditor(page) {
   await choosePhoto(getButton(page, "Library"), getSamplePhotoPath("dogs"));
@@ -17,7 +17,7 @@ async function openEditor(page) {
 }
 
 async function saveStamp(page) {
-  await getButton(page, "Save stamp").tap();
+  await tapButton(page, "Save stamp");
   await expect(page.getByRole("heading", { name: "Rainy walk" })).toBeVisible();
 }
 
@@ -70,7 +70,7 @@ test("an expired member browses, and making a stamp opens the Paywall", async ({
   await expect(await openCollection(page)).toBeVisible();
 
   await page.getByRole("tab", { name: "Today" }).tap();
-  await getButton(page, "Camera").tap();
+  await tapButton(page, "Camera");
 
   await expect(page).toHaveURL(/\/paywall$/);
 });
@@ -99,8 +99,8 @@ test("the postmark shows the city when location is allowed", async ({
   await openApp({ account: await createAccount(server) });
   await openEditor(page);
 
-  await getButton(page, "Add city").tap();
-  await getButton(page, /^Use my location/).tap();
+  await tapButton(page, "Add city");
+  await tapButton(page, /^Use my location/);
   await expect(getButton(page, "City: Paris")).toBeVisible();
   await saveStamp(page);
 
@@ -110,12 +110,12 @@ test("the postmark shows the city when location is allowed", async ({
 test("a stamp for a past day fills that day's slot", async ({ page, openApp }) => {
   await openApp();
 
-  await getButton(page, /Friday 12 March 2027, no stamp/).tap();
+  await tapButton(page, /Friday 12 March 2027, no stamp/);
   // The menu ignores presses until it has finished opening.
   const menuTitle = page.getByText("Add a stamp for 12 March");
   await expect(page.locator("[style*='opacity: 1;']").filter({ has: menuTitle })).toBeVisible();
   await choosePhoto(getButton(page, "Library").last(), getSamplePhotoPath("fig"));
-  await getButton(page, "Save stamp").tap();
+  await tapButton(page, "Save stamp");
 
   await expect(getButton(page, "Friday 12 March 2027, 1 stamp")).toBeVisible();
 });

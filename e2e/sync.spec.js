@@ -1,19 +1,26 @@
-import { choosePhoto, createAccount, expect, generateJpeg, setOnline, test } from "./fixtures";
+import {
+  choosePhoto,
+  createAccount,
+  expect,
+  generateJpeg,
+  getButton,
+  setOnline,
+  tapButton,
+  test
+} from "./fixtures";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
-const getStampCell = (page, caption) =>
-  page.getByRole("button", { name: new RegExp(`^${caption},`) });
+const getStampCell = (page, caption) => getButton(page, new RegExp(`^${caption},`));
 
 async function makeStamp(page, caption) {
   await choosePhoto(getButton(page, "Library"), await generateJpeg());
   await page.getByLabel("Caption").fill(caption);
-  await getButton(page, "Save stamp").tap();
+  await tapButton(page, "Save stamp");
   await expect(getStampCell(page, caption)).toBeVisible();
 }
 
 async function openSyncScreen(page) {
-  await getButton(page, "Settings").tap();
-  await page.getByRole("button", { name: /^Sync/ }).first().tap();
+  await tapButton(page, "Settings");
+  await getButton(page, /^Sync/).first().tap();
 }
 
 function expectLoadedPhoto(stampCell) {
@@ -23,14 +30,15 @@ function expectLoadedPhoto(stampCell) {
   return expect.poll(listWidths).toContain(400);
 }
 
-test("a stamp made in airplane mode is pending, and syncs on reconnection", async ({
-  page,
-  openApp,
-  server
-}) => {
-  const account = await createAccount(server);
+let account;
+
+test.beforeEach(async ({ page, openApp, server }) => {
+  account = await createAccount(server);
   await openApp({ account });
-  await expect(getButton(page, "Library")).toBeVisible();
+  await getButton(page, "Library").waitFor();
+});
+
+test("a stamp made in airplane mode is pending, and syncs on reconnection", async ({ page }) => {
   await setOnline(page, false);
   await makeStamp(page, "Rainy walk");
   await openSyncScreen(page);
@@ -46,14 +54,7 @@ test("a stamp made in airplane mode is pending, and syncs on reconnection", asyn
   ]);
 });
 
-test("two devices see each other's changes without a reload", async ({
-  page,
-  openApp,
-  openDevice,
-  server
-}) => {
-  const account = await createAccount(server);
-  await openApp({ account });
+test("two devices see each other's changes without a reload", async ({ page, openDevice }) => {
   const otherPage = await openDevice({ account, path: "/collection" });
   await expect(otherPage.getByText("No stamps yet")).toBeVisible();
 
@@ -61,21 +62,13 @@ test("two devices see each other's changes without a reload", async ({
   await expectLoadedPhoto(getStampCell(otherPage, "Rainy walk"));
 
   await getStampCell(otherPage, "Rainy walk").tap();
-  await getButton(otherPage, "Edit").tap();
+  await tapButton(otherPage, "Edit");
   await otherPage.getByLabel("Caption").fill("Sunny walk");
-  await getButton(otherPage, "Save changes").tap();
+  await tapButton(otherPage, "Save changes");
   await expect(getStampCell(page, "Sunny walk")).toBeVisible();
 });
 
-test("a new device gets the diary with its photos", async ({
-  page,
-  openApp,
-  openDevice,
-  server
-}) => {
-  const account = await createAccount(server);
-  await openApp({ account });
-  await expect(getButton(page, "Library")).toBeVisible();
+test("a new device gets the diary with its photos", async ({ page, openDevice }) => {
   await makeStamp(page, "Rainy walk");
 
   const newPage = await openDevice({ account, path: "/collection" });

@@ -3,9 +3,11 @@ import {
   createAccount,
   dragFinger,
   expect,
+  getButton,
   getCenter,
   pinchFingers,
   relaunchApp,
+  tapButton,
   test
 } from "./fixtures";
 import {
@@ -26,8 +28,6 @@ const SINGLE_STAMP_SEED = {
 // The first item of the seeded wall "Favorites".
 const SEEDED_POSE = { x: 0.26, y: 0.16, rotationDeg: -7, scale: 1 };
 const SEEDED_WALL = { path: `/walls/${buildSeedId("wall", 0)}`, seed: { stampCount: 30 } };
-
-const tapButton = (page, name) => page.getByRole("button", { name, exact: true }).tap();
 
 async function createWallWithStamp(page) {
   await tapButton(page, "New wall");
@@ -78,10 +78,10 @@ test("removes a deleted stamp from the Collection, the Calendar and the wall", a
   await createWallWithStamp(page);
   await tapButton(page, "Back");
   await page.getByRole("tab", { name: "Calendar" }).tap();
-  const filledSlot = page.getByRole("button", { name: /Rainy walk|1 stamp/ });
+  const filledSlot = getButton(page, /Rainy walk|1 stamp/);
   await expect(filledSlot).toHaveCount(1);
   await page.getByRole("tab", { name: "Collection" }).tap();
-  await page.getByRole("button", { name: /^Rainy walk/ }).tap();
+  await tapButton(page, /^Rainy walk/);
 
   await tapButton(page, "Delete");
   await expect(page.getByRole("dialog", { name: "Delete this stamp?" })).toContainText("Spring");

@@ -4,6 +4,7 @@ const DISPLAYS = {
   tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } }
 };
 DISPLAYS.largeText = { ...DISPLAYS.phone, fontScale: 2 };
+DISPLAYS.smallLargeText = { ...DISPLAYS.small, fontScale: 2 };
 
 const PHONE_CONTEXT_OPTIONS = {
   viewport: DISPLAYS.phone.viewport,

@@ -7,12 +7,11 @@ import {
   openSignInPage,
   relaunchApp,
   signInWithEmail,
+  tapButton,
   test
 } from "../fixtures";
 
 const SEED = { stampCount: 8, deletedStampCount: 2 };
-
-const tapButton = (page, name) => page.getByRole("button", { name }).tap();
 
 async function captureWithText(page, text, name) {
   await expect(page.getByText(text).last()).toBeVisible();

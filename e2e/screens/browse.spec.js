@@ -1,4 +1,12 @@
-import { buildSeedId, captureScreen, expect, relaunchApp, test } from "../fixtures";
+import {
+  buildSeedId,
+  captureScreen,
+  expect,
+  getButton,
+  relaunchApp,
+  tapButton,
+  test
+} from "../fixtures";
 
 const DIARY_SIZES = [
   ["empty", undefined],
@@ -12,10 +20,6 @@ const LONG_CAPTIONS = {
   emoji: "👨‍👩‍👧‍👦".repeat(80),
   blank: ""
 };
-
-function tapButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).tap();
-}
 
 for (const [sizeName, seed] of DIARY_SIZES) {
   test(`browsing screens of the ${sizeName} diary`, async ({ page, openApp }) => {
@@ -37,7 +41,7 @@ for (const [sizeName, seed] of DIARY_SIZES) {
     await tapButton(page, "Back");
 
     await page.getByRole("tab", { name: "Calendar" }).tap();
-    await expect(page.getByRole("button", { name: /^Today, .* stamp/ })).toBeVisible();
+    await expect(getButton(page, /^Today, .* stamp/)).toBeVisible();
     await captureScreen(page, `calendar-${sizeName}`);
     await tapButton(page, "2027, choose a year");
     await expect(page.getByRole("radio", { name: /^2026/ })).toBeVisible();
@@ -53,10 +57,10 @@ test("flip viewer", async ({ page, openApp }) => {
   const stampFields = [{}, { dayDate: "2027-03-14" }];
   await openApp({ path: "/calendar", seed: { stampCount: 60, stampFields } });
 
-  await page.getByRole("button", { name: /^Today, .* 2 stamps/ }).tap();
+  await tapButton(page, /^Today, .* 2 stamps/);
   await expect(page.getByText("1 of 2")).toBeVisible();
   await captureScreen(page, "viewer-back");
-  await page.getByRole("button", { name: /^Back of/ }).tap();
+  await tapButton(page, /^Back of/);
   await captureScreen(page, "viewer-front");
   await tapButton(page, "Delete");
   await expect(page.getByText("Delete this stamp?")).toBeVisible();
@@ -68,7 +72,7 @@ test("flip viewer with the longest captions", async ({ page, openApp }) => {
     .map((caption) => ({ caption, dayDate: "2027-03-14" }))
     .reverse();
   await openApp({ path: "/calendar", seed: { stampCount: stampFields.length, stampFields } });
-  await page.getByRole("button", { name: /^Today, .* 5 stamps/ }).tap();
+  await tapButton(page, /^Today, .* 5 stamps/);
 
   for (const [index, scriptName] of Object.keys(LONG_CAPTIONS).entries()) {
     if (index > 0) {
@@ -87,7 +91,7 @@ test("multi-select", async ({ page, openApp }) => {
   await page.getByRole("checkbox", { name: /No\. 5 \/ Mar/ }).tap();
   await captureScreen(page, "collection-selection");
   await tapButton(page, "Move to album");
-  await expect(page.getByRole("button", { name: "New album" })).toBeVisible();
+  await expect(getButton(page, "New album")).toBeVisible();
   await captureScreen(page, "collection-move");
 });
 
@@ -113,7 +117,7 @@ test("the longest album name", async ({ page, openApp }) => {
   await tapButton(page, "Rename album");
   await page.getByRole("textbox").fill("Everything we saw between Porto and Faro");
   await tapButton(page, "Save");
-  await expect(page.getByRole("button", { name: /^Everything we saw/ })).toBeVisible();
+  await expect(getButton(page, /^Everything we saw/)).toBeVisible();
   await captureScreen(page, "long-name-albums");
 
   await relaunchApp(page, "/");
@@ -121,7 +125,7 @@ test("the longest album name", async ({ page, openApp }) => {
   await tapButton(page, "Search");
   await page.getByRole("searchbox").fill("lisbon");
   await captureScreen(page, "long-name-search");
-  await page.getByRole("button", { name: /^مشينا/ }).tap();
+  await tapButton(page, /^مشينا/);
   await captureScreen(page, "long-name-viewer");
 });
 

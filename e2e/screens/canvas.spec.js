@@ -1,10 +1,17 @@
-import { buildSeedId, captureScreen, expect, test } from "../fixtures";
+import {
+  buildSeedId,
+  captureLibraryMenu,
+  captureScreen,
+  expect,
+  LARGE_TEXT_DISPLAYS,
+  tapButton,
+  test
+} from "../fixtures";
 
 const WALL_PATH = `/walls/${buildSeedId("wall", 0)}`;
 const SCRAPBOOK_PATH = `/scrapbooks/${buildSeedId("scrapbook", 0)}`;
 const LONGEST_NAME = "Everything we saw between Porto and Faro";
 
-const tapButton = (page, name) => page.getByRole("button", { name, exact: true }).tap();
 const getElements = (page) => page.getByTestId("canvas").getByRole("img");
 
 for (const [type, path] of [
@@ -38,7 +45,7 @@ for (const [type, path] of [
     await captureScreen(page, `${type}s-full`);
 
     await tapButton(page, `Options for ${LONGEST_NAME}`);
-    await captureScreen(page, `${type}s-menu`);
+    await captureLibraryMenu(page, `${type}s-menu`);
 
     await tapButton(page, `Delete ${type}`);
     await expect(page.getByText(`Delete “${LONGEST_NAME}”?`)).toBeVisible();
@@ -108,11 +115,19 @@ test("a scrapbook", async ({ page, openApp }) => {
   await captureScreen(page, "scrapbook-long-caption");
 
   await tapButton(page, "Scrapbook options");
-  await captureScreen(page, "scrapbook-menu");
+  await captureLibraryMenu(page, "scrapbook-menu");
 
   await tapButton(page, "Delete page");
   await expect(page.getByText("Delete page 2?")).toBeVisible();
   await captureScreen(page, "scrapbook-delete-page");
+});
+
+test("a menu with large text", async ({ page, openApp }) => {
+  await openApp({ path: SCRAPBOOK_PATH, seed: {} });
+  await page.evaluate(() => globalThis.setFontScale(2));
+  await tapButton(page, "Scrapbook options");
+  await expect(page.getByRole("dialog", { name: "A week in the mountains" })).toBeVisible();
+  await captureScreen(page, "scrapbook-menu-sheet", LARGE_TEXT_DISPLAYS);
 });
 
 test("a scrapbook without pages", async ({ page, openApp }) => {

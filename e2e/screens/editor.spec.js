@@ -1,15 +1,16 @@
 import {
   buildSeedId,
+  captureLibraryMenu,
   captureScreen,
   choosePhoto,
   expect,
+  getButton,
   getSamplePhotoPath,
+  tapButton,
   test
 } from "../fixtures";
 
 const LONG_CAPTION = "مشينا على الشاطئ حتى غابت الشمس، ثم عدنا إلى البيت لنشرب الشاي مع الجيران 🌅";
-
-const getButton = (page, name) => page.getByRole("button", { name });
 
 async function openEditor(page, photoName = "dogs") {
   await choosePhoto(getButton(page, "Library"), getSamplePhotoPath(photoName));
@@ -21,9 +22,9 @@ test("Today without a stamp", async ({ page, openApp }) => {
   await expect(page.getByText("Make today’s stamp")).toBeVisible();
   await captureScreen(page, "today-empty");
 
-  await getButton(page, "Add a photo for today").tap();
+  await tapButton(page, "Add a photo for today");
   await expect(page.getByText("Add a stamp for 14 March")).toBeVisible();
-  await captureScreen(page, "today-source-menu");
+  await captureLibraryMenu(page, "today-source-menu");
 });
 
 test("Today with a stamp", async ({ page, openApp }) => {
@@ -36,13 +37,19 @@ test("Today with a stamp", async ({ page, openApp }) => {
     .evaluate((element) => element.scrollIntoView());
   await captureScreen(page, "today-on-this-day");
 
-  await getButton(page, "Library").tap();
+  await page.evaluate(() => globalThis.setFontScale(2));
+  await page
+    .getByText("On this day")
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await captureScreen(page, "today-recent-days", ["largeText", "phone"]);
+
+  await tapButton(page, "Library");
   await expect(page.getByText("Add another stamp?")).toBeVisible();
   await captureScreen(page, "today-second-stamp");
 
   await choosePhoto(getButton(page, "Add another"), getSamplePhotoPath("fig"));
   await page.getByLabel("Caption").fill(LONG_CAPTION);
-  await getButton(page, "Save stamp").tap();
+  await tapButton(page, "Save stamp");
   await expect(page.getByRole("radio", { name: "Stamp 2 of 2" })).toBeVisible();
   await captureScreen(page, "today-several-stamps");
 });
@@ -58,30 +65,30 @@ test("the editor and its sheets", async ({ page, openApp }) => {
   await openEditor(page);
   await captureScreen(page, "editor-new");
 
-  await getButton(page, "Add city").tap();
+  await tapButton(page, "Add city");
   await expect(page.getByText("Use my location")).toBeVisible();
   await captureScreen(page, "editor-city");
   await page.getByLabel("Search cities").fill("lis");
   await expect(getButton(page, "Lisbon, Portugal")).toBeVisible();
   await captureScreen(page, "editor-city-search");
 
-  await getButton(page, "Lisbon, Portugal").tap();
+  await tapButton(page, "Lisbon, Portugal");
   await expect(getButton(page, "City: Lisbon")).toBeVisible();
   await page.getByLabel("Caption").fill("Biscuit found the sea");
   await page.getByRole("radio").nth(1).tap();
-  await getButton(page, "Zoom in").tap();
+  await tapButton(page, "Zoom in");
   await captureScreen(page, "editor-filled");
 
-  await getButton(page, /^Day:/).tap();
+  await tapButton(page, /^Day:/);
   await expect(page.getByText("Postmark date")).toBeVisible();
   await captureScreen(page, "editor-date");
-  await getButton(page, "Done").tap();
+  await tapButton(page, "Done");
   await expect(page.getByText("Postmark date")).toBeHidden();
 
   await page.getByLabel("Caption").fill(LONG_CAPTION.repeat(2));
   await captureScreen(page, "editor-caption-too-long");
 
-  await getButton(page, "Close").tap();
+  await tapButton(page, "Close");
   await expect(page.getByText("Discard this stamp?")).toBeVisible();
   await captureScreen(page, "editor-discard");
 });
@@ -92,7 +99,7 @@ test("the editor's failures", async ({ page, openApp }) => {
   await page.evaluate(() => {
     Cache.prototype.put = () => Promise.reject(new DOMException("", "QuotaExceededError"));
   });
-  await getButton(page, "Save stamp").tap();
+  await tapButton(page, "Save stamp");
   await expect(page.getByText(/We couldn’t save your stamp/)).toBeVisible();
   await captureScreen(page, "editor-storage-full");
 });
@@ -108,8 +115,8 @@ test("a photo that cannot be decoded", async ({ page, openApp }) => {
 test("a denied permission", async ({ page, openApp }) => {
   await openApp();
   await openEditor(page, "mountains");
-  await getButton(page, "Add city").tap();
-  await getButton(page, /Use my location/).tap();
+  await tapButton(page, "Add city");
+  await tapButton(page, /Use my location/);
   await expect(page.getByText("Location access is off")).toBeVisible();
   await captureScreen(page, "editor-permission-denied");
 });
@@ -119,7 +126,7 @@ test("a denied camera", async ({ page, openApp }) => {
   await page.evaluate(() => {
     globalThis.devEnvironment.services.photoPicker.requestCameraPermission = async () => false;
   });
-  await getButton(page, "Camera").tap();
+  await tapButton(page, "Camera");
   await expect(getButton(page, "Open Settings")).toBeVisible();
   await captureScreen(page, "today-camera-denied");
 });

@@ -1,5 +1,5 @@
 import fs from "node:fs";
-import { captureScreen, expect, test } from "../fixtures";
+import { captureScreen, expect, tapButton, test } from "../fixtures";
 import { chooseArchive, exportArchive } from "../fixtures/archives";
 
 const SEED = { stampCount: 12 };
@@ -21,9 +21,9 @@ test("export", async ({ page, openApp }) => {
   await exportArchive(page);
   await captureScreen(page, "export-ready");
 
-  await page.getByRole("button", { name: "Done" }).tap();
+  await tapButton(page, "Done");
   await blockFontRequests(page);
-  await page.getByRole("button", { name: "Export my diary" }).tap();
+  await tapButton(page, "Export my diary");
   await captureScreen(page, "export-progress");
 });
 
@@ -35,7 +35,7 @@ test("export with missing photos", async ({ page, openApp }) => {
     await Promise.all(photos.slice(0, 4).map((request) => cache.delete(request)));
   });
 
-  await page.getByRole("button", { name: "Export my diary" }).tap();
+  await tapButton(page, "Export my diary");
 
   await expect(page.getByText(/aren’t on this phone/)).toBeVisible();
   await captureScreen(page, "export-missing-photos");
@@ -60,12 +60,12 @@ test("import", async ({ page, openApp, openDevice }) => {
   await expect(page.getByText("Nothing was imported")).toBeVisible();
   await captureScreen(page, "import-refused");
 
-  await page.getByRole("button", { name: "Not now" }).tap();
+  await tapButton(page, "Not now");
   await chooseArchive(page, archive);
   await expect(page.getByText("Bring back 2 stamps?")).toBeVisible();
   await captureScreen(page, "import-restore-question");
 
-  await page.getByRole("button", { name: "Bring back" }).tap();
+  await tapButton(page, "Bring back");
   await expect(page.getByText("4 stamps joined your diary.")).toBeVisible();
   await captureScreen(page, "import-complete");
 });
@@ -74,7 +74,7 @@ test("preparing a PDF", async ({ page, openApp }) => {
   await openApp({ path: "/collection", seed: SEED });
   await blockFontRequests(page);
 
-  await page.getByRole("button", { name: "Print March 2027" }).tap();
+  await tapButton(page, "Print March 2027");
 
   await expect(page.getByText("Making your PDF…")).toBeVisible();
   await captureScreen(page, "print-preparing");

@@ -1,4 +1,4 @@
-import { captureScreen, expect, relaunchApp, test } from "../fixtures";
+import { captureScreen, expect, getButton, relaunchApp, test } from "../fixtures";
 
 test("photo unavailable", async ({ page, openApp }) => {
   const stampFields = [{ caption: "Rainy walk", dayDate: "2027-03-12" }];
@@ -8,7 +8,7 @@ test("photo unavailable", async ({ page, openApp }) => {
   );
   await relaunchApp(page, "/collection");
 
-  await page.getByRole("button", { name: /^Rainy walk,/ }).waitFor();
+  await getButton(page, /^Rainy walk,/).waitFor();
   await expect(page.locator("img")).toHaveCount(0);
   await captureScreen(page, "collection-photo-unavailable");
 });

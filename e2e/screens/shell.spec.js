@@ -1,4 +1,4 @@
-import { captureScreen, expect, relaunchApp, test } from "../fixtures";
+import { captureScreen, expect, relaunchApp, tapButton, test } from "../fixtures";
 
 test("daily reminder", async ({ page, openApp }) => {
   await openApp({ path: "/reminder" });
@@ -6,11 +6,11 @@ test("daily reminder", async ({ page, openApp }) => {
   await expect(page.getByText("Notifications are off")).toBeVisible();
   await captureScreen(page, "reminder-permission-denied");
 
-  await page.getByRole("button", { name: "Not now" }).tap();
+  await tapButton(page, "Not now");
   await expect(page.getByText("Notifications are off")).toBeHidden();
   await captureScreen(page, "reminder-off");
 
-  await page.getByRole("button", { name: /^Time/ }).tap();
+  await tapButton(page, /^Time/);
   await expect(page.getByText("Remind me at")).toBeVisible();
   await captureScreen(page, "reminder-time");
 });
@@ -51,7 +51,7 @@ test("render error", async ({ page, openApp }) => {
       throw new Error("simulated render error");
     };
   });
-  await page.getByRole("button", { name: /^Time/ }).tap();
+  await tapButton(page, /^Time/);
   await expect(page.getByText("Something went wrong")).toBeVisible();
   await captureScreen(page, "render-error");
 });
