@@ -6,15 +6,18 @@ import { purgeStamps, restoreStamps } from "../../db/stamps";
 import { formatDayDate } from "../../utils/dates";
 import { formatCount } from "../../utils/text";
 import { useWriteGuard } from "../useWriteGuard";
+import { useWriteRunner } from "../useWriteRunner";
 
 export function useRecentlyDeletedActions() {
   const database = useDatabase();
   const { requestConfirmation } = useDialogs();
   const showToast = useToast();
   const guardWrite = useWriteGuard();
+  const runWrite = useWriteRunner();
 
+  // Restoring needs no entitlement, because the retention period also runs without one.
   function restoreStamp(stamp) {
-    return guardWrite(async () => {
+    return runWrite(async () => {
       await restoreStamps(database, [stamp.id]);
       showToast(`Restored to ${formatDayDate(stamp.dayDate)}`);
     });
