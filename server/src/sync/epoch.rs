@@ -7,6 +7,7 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::changes::publish_change_to_all_accounts;
+use super::purge::postpone_purges;
 use super::relink::relink_account_photos;
 use crate::account::LockedAccount;
 use crate::media::{
@@ -108,6 +109,7 @@ async fn reconcile_account(
         report.unreferenced_photo_count += keys.len();
     }
     report.relinked_photo_count += relink_account_photos(&mut account, now).await?;
+    postpone_purges(&mut account, now).await?;
     account.commit().await
 }
 

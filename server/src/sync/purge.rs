@@ -5,6 +5,7 @@ use crate::account::LockedAccount;
 use crate::media::{discard_photos, discard_unreferenced_photos};
 
 pub const RECENTLY_DELETED_RETENTION: TimeDelta = TimeDelta::days(30);
+const PURGE_DELAY_AFTER_RESTORE: TimeDelta = TimeDelta::days(7);
 
 /// Purges the stamps whose retention in Recently deleted has expired. `updatedAt` stays unchanged, so the
 /// purged copy wins its tie on every device and loses to any later edit.
@@ -20,6 +21,19 @@ pub async fn purge_deleted_stamps(pool: &PgPool, now: DateTime<Utc>) -> sqlx::Re
             purge_account_stamps(account, now).await?;
         }
     }
+    Ok(())
+}
+
+/// After a database restore, gives devices time to push the stamps that left Recently deleted since
+/// the backup. A purge before that would delete their photos.
+pub async fn postpone_purges(account: &mut LockedAccount, now: DateTime<Utc>) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE records SET purge_at = $2 WHERE user_id = $1 AND purge_at < $2",
+        account.user_id,
+        now + PURGE_DELAY_AFTER_RESTORE,
+    )
+    .execute(&mut *account.transaction)
+    .await?;
     Ok(())
 }
 

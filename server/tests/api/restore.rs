@@ -23,6 +23,24 @@ async fn rotation_expires_cursors_and_keeps_records_and_photos() {
 }
 
 #[tokio::test]
+async fn rotation_postpones_a_due_purge_for_seven_days() {
+    let (app, client) = spawn_signed_in_app().await;
+    let deleted = build_deleted_stamp(&client.create_stamp_with_photo().await, LATER_TIME);
+    client.store_record(&deleted).await;
+    app.execute_sql("UPDATE records SET purge_at = now() + interval '1 hour'")
+        .await;
+
+    app.rotate_epoch();
+
+    app.advance_clock(TimeDelta::days(6));
+    app.run_jobs().await;
+    assert_eq!(client.pull_records().await, [deleted]);
+    app.advance_clock(TimeDelta::days(2));
+    app.run_jobs().await;
+    app.wait_for_photo_count(0).await;
+}
+
+#[tokio::test]
 async fn rotation_prompts_connected_devices_to_pull() {
     let (app, client) = spawn_signed_in_app().await;
     let mut socket = client.subscribe_to_changes().await;
