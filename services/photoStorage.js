@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { deleteIfPresent, getTransferDirectory } from "./fileSystem";
 
 // The subdirectories of the cache that expo-image-picker and expo-image-manipulator write to, on
 // both platforms.
@@ -14,12 +15,6 @@ function prepareFile(path) {
   return file;
 }
 
-function deleteIfPresent(entry) {
-  if (entry.exists) {
-    entry.delete();
-  }
-}
-
 /** Stores photo files. Each `path` is relative to the document directory. */
 export const photoStorage = {
   /** Returns the URI that an image component or a native module can open. */
@@ -27,7 +22,12 @@ export const photoStorage = {
   hasFile: async (path) => getFile(path).exists,
   getFileSize: async (path) => getFile(path).size,
   readBytes: (path) => getFile(path).bytes(),
-  writeBytes: async (path, bytes) => prepareFile(path).write(bytes),
+  /** Writes through a temporary file, so that a crash leaves no truncated file at `path`. */
+  async writeBytes(path, bytes) {
+    const temporaryFile = new File(getTransferDirectory(), path.replaceAll("/", "_"));
+    temporaryFile.write(bytes);
+    await temporaryFile.move(prepareFile(path), { overwrite: true });
+  },
   /** Moves the temporary file at `sourceUri` to `path`. */
   importFile: async (sourceUri, path) =>
     new File(sourceUri).move(prepareFile(path), { overwrite: true }),

@@ -24,6 +24,19 @@ test("creates the missing directories of a new file", async () => {
   expect(await readPhoto(PATH)).toEqual([1, 2, 3]);
 });
 
+test("keeps the stored file when a write is interrupted", async () => {
+  await writePhoto(PATH, [1, 2, 3]);
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(function writeFirstByte(bytes) {
+    write.call(this, bytes.slice(0, 1));
+    throw new Error("disk full");
+  });
+
+  await expect(writePhoto(PATH, [4, 5, 6])).rejects.toThrow("disk full");
+
+  expect(await readPhoto(PATH)).toEqual([1, 2, 3]);
+});
+
 test("returns the size of a file in bytes", async () => {
   await writePhoto(PATH, [1, 2, 3]);
 
