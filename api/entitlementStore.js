@@ -15,6 +15,12 @@ export function createEntitlementStore({ accountStorage, billing, clock }) {
     setState({ entitlement, isEntitled: isEntitlementValid(entitlement, clock.now()) });
   }
 
+  function readCachedEntitlement() {
+    return accountStorage
+      .getValue(CACHE_KEY)
+      .catch((error) => console.warn("Reading the cached entitlement failed:", error));
+  }
+
   async function storeEntitlement(entitlement) {
     publishEntitlement(entitlement);
     // No listener means that the account is signed out, and its settings may have been erased.
@@ -30,7 +36,7 @@ export function createEntitlementStore({ accountStorage, billing, clock }) {
   async function refreshEntitlement() {
     const initialPurchaseCount = purchaseCount;
     publishEntitlement(
-      getState()?.entitlement ?? (await accountStorage.getValue(CACHE_KEY)) ?? NO_ENTITLEMENT
+      getState()?.entitlement ?? (await readCachedEntitlement()) ?? NO_ENTITLEMENT
     );
     const entitlement = await billing.getEntitlement().catch(() => null);
     // A response that was requested before a purchase completed is out of date.

@@ -32,6 +32,16 @@ test.each([
   expect(store.getState().isEntitled).toBe(isEntitled);
 });
 
+test("asks Billing when the cache cannot be read", async () => {
+  const dependencies = createDependencies("active");
+  dependencies.accountStorage.getValue = () => Promise.reject(new Error("read failed"));
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+
+  const store = await launchStore(dependencies);
+
+  expect(store.getState().isEntitled).toBe(true);
+});
+
 test("grants no grace period once Billing reports the expiry", async () => {
   const dependencies = createDependencies("active");
   const store = await launchStore(dependencies);

@@ -27,7 +27,10 @@ export default function SignatureSetupScreen() {
   }
 
   const finishSetup = useEffectEvent(() => {
-    updateUser({ onboardingDone: true });
+    // If this write fails, the stored signature finishes the setup again at the next launch.
+    updateUser({ onboardingDone: true }).catch((error) =>
+      console.warn("Saving onboardingDone failed:", error)
+    );
     if (!isEntitled) {
       router.replace("/paywall");
     }

@@ -17,7 +17,7 @@ export default function ReminderScheduler({ reminder }) {
     }
     // A permission check can answer after the effect that started it has been replaced.
     let isCurrent = true;
-    async function updateSchedule() {
+    async function replaceChangedSchedule() {
       const isPermitted = reminder.isEnabled && (await notifications.hasPermission());
       const reminders = isPermitted ? planReminders(reminder, stampedDayDates, clock) : [];
       const json = JSON.stringify(reminders);
@@ -25,6 +25,13 @@ export default function ReminderScheduler({ reminder }) {
         scheduledJsonRef.current = json;
         await notifications.scheduleReminders(reminders);
       }
+    }
+    function updateSchedule() {
+      replaceChangedSchedule().catch((error) => {
+        console.warn("Scheduling the reminders failed:", error);
+        // The next return to the foreground tries again.
+        scheduledJsonRef.current = null;
+      });
     }
     updateSchedule();
     const unsubscribe = appState.subscribe((status) => status === "active" && updateSchedule());

@@ -2,6 +2,7 @@ import { useAppLock } from "../../contexts/AppLockContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { useSession } from "../../contexts/SessionContext";
 import { usePermissionExplanation } from "../usePermissionExplanation";
+import { useWriteRunner } from "../useWriteRunner";
 
 /**
  * Returns `setLocationPostmark(isEnabled)`, which resolves to the setting's new value. Enabling asks
@@ -12,13 +13,14 @@ export function useLocationPostmark() {
   const { updateUser } = useSession();
   const { runWithoutLocking } = useAppLock();
   const explainDeniedPermission = usePermissionExplanation();
+  const runWrite = useWriteRunner();
 
   return async function setLocationPostmark(isEnabled) {
     if (isEnabled && !(await runWithoutLocking(() => location.requestPermission()))) {
       await explainDeniedPermission("location");
       return false;
     }
-    await updateUser({ locationPostmark: isEnabled });
+    await runWrite(() => updateUser({ locationPostmark: isEnabled }));
     return isEnabled;
   };
 }

@@ -73,6 +73,20 @@ test("follows a time zone change", async () => {
   await expectNextReminder(services, "2027-03-14T20:00:00+09:00");
 });
 
+test("schedules again in the foreground after a failure", async () => {
+  const { services } = await createDiaryWithReminder();
+  jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+  jest
+    .spyOn(services.notifications, "scheduleReminders")
+    .mockRejectedValueOnce(new Error("failed"));
+  renderApp(services, "/reminder");
+  await waitFor(() => expect(services.notifications.scheduleReminders).toHaveBeenCalled());
+
+  await act(async () => services.appState.setState("active"));
+
+  await expectNextReminder(services, "2027-03-14T20:00:00");
+});
+
 test("cancels the schedule when it is switched off", async () => {
   const { services } = await createDiaryWithReminder();
   renderApp(services, "/reminder");

@@ -66,6 +66,17 @@ describe("City on postmarks", () => {
     await waitFor(() => expect(getServerAccount(services).user.locationPostmark).toBe(true));
   });
 
+  test("reports a change that cannot be stored", async () => {
+    const services = await openSettings({ isOffline: true });
+    await screen.findByRole("switch", { name: "City on postmarks" });
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    services.keyValueStorage.setItem = () => Promise.reject(new Error("disk full"));
+
+    await pressControl("City on postmarks", "switch");
+
+    expect(await screen.findByText(/We couldn’t save that change/)).toBeOnTheScreen();
+  });
+
   test("stays off and explains a denied permission", async () => {
     const services = await openSettings();
     services.location.requestPermission.mockResolvedValue(false);
