@@ -20,7 +20,10 @@ export default function StampViewer({ stampIds, sourceFrame, onClosed }) {
   return (
     <ViewerOverlay
       stamps={stamps}
-      initialStampId={stampIds[0]}
+      initialIndex={Math.max(
+        0,
+        stamps.findIndex(({ id }) => id === stampIds[0])
+      )}
       sourceFrame={sourceFrame}
       onClosed={onClosed}
     />

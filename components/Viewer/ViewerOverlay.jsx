@@ -22,12 +22,15 @@ const CONTROLS_HEIGHT = 190;
 // With large text, the card shares its height with StampDetails.
 const LARGE_TEXT_CARD_RATIO = 0.42;
 
-export default function ViewerOverlay({ stamps, initialStampId, sourceFrame, onClosed }) {
+export default function ViewerOverlay({ stamps, initialIndex, sourceFrame, onClosed }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const [selection, setSelection] = useState({ stampId: initialStampId, index: 0 });
+  const [selection, setSelection] = useState({
+    stampId: stamps[initialIndex].id,
+    index: initialIndex
+  });
   const [cardFrame, setCardFrame] = useState(null);
   // When the displayed stamp is deleted, the one that now has its index replaces it.
   const stamp =
