@@ -18,7 +18,7 @@ export default function CanvasHint({ icon: Icon, title, message, canvasWidth }) 
           </PhotoPlaceholder>
         </StampFrame>
       )}
-      <AppText variant="heading" adjustsFontSizeToFit style={[styles.text, styles.title]}>
+      <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.text}>
         {title}
       </AppText>
       <AppText variant="detail" adjustsFontSizeToFit style={[styles.text, styles.message]}>
@@ -39,6 +39,5 @@ const styles = StyleSheet.create({
   },
   stamp: { marginBottom: 14, transform: [{ rotate: "-5deg" }] },
   text: { maxWidth: 240, color: PAPER_COLORS.ink, textAlign: "center" },
-  title: { maxHeight: "30%" },
-  message: { maxHeight: "55%" }
+  message: { maxHeight: "65%" }
 });
