@@ -3,6 +3,7 @@ import {
   drawSignature,
   expect,
   getButton,
+  openSignInPage,
   relaunchApp,
   signInWithEmail,
   tapButton,
@@ -29,6 +30,24 @@ test("a new user signs in, draws a mark, starts the trial and keeps it after a r
   await relaunchApp(page);
   await tapButton(page, "Settings");
   await expect(page.getByText(/Free trial until/)).toBeVisible();
+});
+
+test("a code still works after the sign-in page was closed", async ({ page, openApp, server }) => {
+  const email = "reader@example.com";
+  await openApp({ server });
+  const firstPopup = await openSignInPage(page, server);
+  await firstPopup.getByLabel("Email address").fill(email);
+  await tapButton(firstPopup, "Send code");
+  const code = await server.waitForCode(email);
+  await firstPopup.close();
+
+  const secondPopup = await openSignInPage(page, server);
+  await secondPopup.getByLabel("Email address").fill(email);
+  await tapButton(secondPopup, "I already have a code");
+  await secondPopup.getByLabel("Six-digit code").fill(code);
+  await Promise.all([secondPopup.waitForEvent("close"), tapButton(secondPopup, "Sign in")]);
+
+  await expect(page.getByRole("heading", { name: "Draw your mark" })).toBeVisible();
 });
 
 test("a tap on the pad is a mark that the server accepts", async ({ page, openApp, server }) => {
