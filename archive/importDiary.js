@@ -1,6 +1,5 @@
 import { MAX_PHOTO_SIDE_PX, THUMBNAIL_SIDE_PX } from "../constants/limits";
 import { listStampIdsDeletedSince, mergeRecords } from "../db/mergeRecords";
-import { listStampFiles } from "../db/syncPhotos";
 import { hasJpegMetadata } from "../photos/jpegMetadata";
 import { renderScaledJpeg } from "../photos/photoProcessing";
 import { buildPhotoPaths } from "../utils/photoPaths";
@@ -8,6 +7,7 @@ import { ArchiveError, requireFreeSpace, throwIfCancelled } from "./archiveError
 import { MAX_MANIFEST_BYTES, MAX_PHOTO_BYTES } from "./archiveLimits";
 import { validateJpeg } from "./jpegValidation";
 import { MANIFEST_PATH, parseManifest } from "./manifest";
+import { repairUnreferencedPhotos } from "./unreferencedPhotos";
 import { listZipEntries } from "./zipDirectory";
 import { readZipEntry, validateZipEntry } from "./zipEntry";
 
@@ -47,21 +47,6 @@ async function readArchive(file, signal) {
   return { records, photoEntries };
 }
 
-/**
- * Deletes each photo of `stampIds` that no row refers to. An import whose process was killed leaves
- * such files, and the last one can be truncated or lack its thumbnail.
- */
-function deleteUncommittedPhotos(database, photoStorage, stampIds) {
-  // The write queue keeps sync from committing a download between the query and the deletion.
-  return database.write(async (transaction) => {
-    const stamps = await listStampFiles(transaction, stampIds);
-    const committedIds = new Set(stamps.filter((stamp) => stamp.photoLocalUri).map(({ id }) => id));
-    for (const stampId of stampIds.filter((id) => !committedIds.has(id))) {
-      await photoStorage.deleteFile(buildPhotoPaths(database.userId, stampId).photoLocalUri);
-    }
-  });
-}
-
 async function calculateRequiredBytes(photoStorage, userId, photoEntries) {
   let requiredBytes = 0;
   for (const [stampId, { size }] of photoEntries) {
@@ -97,7 +82,7 @@ export async function importDiary(services, database, file, options) {
   const { signal, onProgress, confirmRestore } = options;
   const { photoStorage, sharing } = services;
   const { records, photoEntries } = await readArchive(file, signal);
-  await deleteUncommittedPhotos(database, photoStorage, [...photoEntries.keys()]);
+  await repairUnreferencedPhotos(services, database, [...photoEntries.keys()]);
   requireFreeSpace(
     await calculateRequiredBytes(photoStorage, database.userId, photoEntries),
     await sharing.getFreeBytes()

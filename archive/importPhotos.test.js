@@ -98,11 +98,11 @@ describe("after the process was killed during an import", () => {
     photo = await readPhoto(source, stampId);
   });
 
-  const writeUncommittedPhoto = (bytes) =>
+  const writeUnreferencedPhoto = (bytes) =>
     target.services.photoStorage.writeBytes(getPhotoPath(target, stampId), bytes);
 
   test("replaces a truncated photo", async () => {
-    await writeUncommittedPhoto(photo.subarray(0, 20));
+    await writeUnreferencedPhoto(photo.subarray(0, 20));
 
     await importArchive(target, archive);
 
@@ -110,15 +110,31 @@ describe("after the process was killed during an import", () => {
   });
 
   test("renders the thumbnail that was not written", async () => {
-    await writeUncommittedPhoto(photo);
+    await writeUnreferencedPhoto(photo);
 
     await importArchive(target, archive);
 
     expect((await getStamp(target.database, stampId)).thumbnailLocalUri).not.toBeNull();
   });
 
+  test("replaces a photo that still has its GPS tags", async () => {
+    await writeUnreferencedPhoto(await encodeJpegWithGps(drawQuadrants(64, 64)));
+
+    await importArchive(target, archive);
+
+    expect(await readPhoto(target, stampId)).toEqual(photo);
+  });
+
+  test("keeps a complete photo when the archive's copy is damaged", async () => {
+    await writeUnreferencedPhoto(photo);
+
+    await importArchive(target, replaceFirstPhoto(photo.subarray(0, 20)));
+
+    expect(await readPhoto(target, stampId)).toEqual(photo);
+  });
+
   test("keeps a photo that the archive cannot replace", async () => {
-    await writeUncommittedPhoto(photo);
+    await writeUnreferencedPhoto(photo);
 
     await importArchive(target, removeFirstPhoto());
 
