@@ -12,5 +12,5 @@ export function isFailure(error) {
 
 /** Whether `error` concerns one request only, so that the next one can still succeed. */
 export function isRequestRefused(error) {
-  return error.status >= 400 && error.status < 500 && ![401, 403, 429].includes(error.status);
+  return error.status >= 400 && error.status < 500 && ![401, 403, 408, 429].includes(error.status);
 }
