@@ -75,6 +75,8 @@ export function createSessionStore(services) {
         }
       })
     };
+    // A menu that outlives its screen can retain the ended session and never release it.
+    retainers.clear();
     session = newSession;
     publishUser(user);
   }

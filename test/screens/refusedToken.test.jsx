@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { createAlbum } from "../../db/albums";
 import { listPageElements, listPageIds } from "../../db/pages";
 import { createScrapbook } from "../../db/scrapbooks";
 import { getSignatureStrokes } from "../../db/signature";
@@ -197,4 +198,19 @@ describe("in Signature Setup", () => {
 
     expect(await findSessionNotice()).toBeOnTheScreen();
   });
+});
+
+test("a menu action from an ended session does not retain the next session", async () => {
+  await createAlbum(diary.database, "Walks");
+  renderApp(diary.services, "/albums");
+  await pressControl("Options for Walks");
+  await refuseToken();
+  await chooseMenuAction("Rename album");
+  diary.services.server.configure({ isUnauthorized: false });
+  await pressControl("Sign in with email");
+  await screen.findByRole("tab", { name: "Today" });
+
+  await refuseToken();
+
+  expect(await findSessionNotice()).toBeOnTheScreen();
 });

@@ -134,9 +134,7 @@ describe("picking a photo", () => {
 
     await pressControl("Add another");
     // act() batches its updates, so one render both closes the first dialog and opens the second.
-    while (screen.queryByText("Add another")) {
-      await act(() => jest.advanceTimersByTimeAsync(1000));
-    }
+    await act(() => jest.advanceTimersByTimeAsync(1000));
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(await findHeading("Camera access is off")).toBeOnTheScreen();
