@@ -48,7 +48,11 @@ export default function DaySlot({ dayDate, today, stamps, width, isNumberBelow, 
       disabled={isDisabled}
       onPress={openDay}
       disabledStyle={styles.disabled}
-      style={[styles.target, { width, minHeight: Math.max(size + SLOT_GAP, MIN_TARGET_SIZE) }]}
+      style={[
+        styles.target,
+        isNumberBelow && styles.targetWithNumber,
+        { width, minHeight: Math.max(size + SLOT_GAP, MIN_TARGET_SIZE) }
+      ]}
     >
       <View ref={faceRef} collapsable={false} style={[styles.face, { width: size, height: size }]}>
         {hasOutline && <View style={[styles.outline, { borderColor: colors.outline }]} />}
@@ -65,6 +69,7 @@ export default function DaySlot({ dayDate, today, stamps, width, isNumberBelow, 
 
 const styles = StyleSheet.create({
   target: { alignItems: "center", justifyContent: "center" },
+  targetWithNumber: { paddingTop: 10 },
   // The missing outline marks a disabled day, so its number stays legible.
   disabled: { opacity: 0.75 },
   face: { alignItems: "center", justifyContent: "center" },

@@ -40,13 +40,18 @@ export default function BarButton({ label, icon: Icon, color, isSelected, ...tou
 
 const styles = StyleSheet.create({
   // Each button grows from the width of its label, so that the longest label fits a narrow display.
-  button: { flexGrow: 1, flexShrink: 1, alignItems: "center", paddingHorizontal: 2 },
-  withIcon: { minWidth: MIN_TARGET_SIZE, minHeight: 54, gap: 4, paddingTop: 10 },
-  // The minimum width limits a line to three buttons.
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TARGET_SIZE,
+    alignItems: "center",
+    paddingHorizontal: 2
+  },
+  withIcon: { minHeight: 54, gap: 4, paddingTop: 10 },
   labelOnly: {
-    minWidth: "26%",
     minHeight: MIN_TARGET_SIZE,
     justifyContent: "center",
+    paddingHorizontal: 4,
     borderRadius: RADII.button
   },
   label: { fontSize: 11, textAlign: "center" }

@@ -1,13 +1,26 @@
+import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { useIsLargeText } from "../../hooks/useFontScale";
 
-/** A row of BarButton, which wraps with large text. */
-export default function ButtonRow({ style, ...viewProps }) {
+const MAX_LARGE_BUTTONS_PER_LINE = 3;
+
+/** A row of BarButton. With large text, more than three buttons take two lines. */
+export default function ButtonRow({ children, ...viewProps }) {
   const isLargeText = useIsLargeText();
-  return <View style={[styles.row, isLargeText && styles.wrapped, style]} {...viewProps} />;
+  const buttons = Children.toArray(children);
+  const hasTwoLines = isLargeText && buttons.length > MAX_LARGE_BUTTONS_PER_LINE;
+  const firstLineLength = hasTwoLines ? Math.ceil(buttons.length / 2) : buttons.length;
+  return (
+    <View {...viewProps}>
+      <View style={[styles.line, isLargeText && styles.largeLine]}>
+        {buttons.slice(0, firstLineLength)}
+      </View>
+      {hasTwoLines && <View style={styles.line}>{buttons.slice(firstLineLength)}</View>}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" },
-  wrapped: { flexWrap: "wrap", columnGap: 6, paddingTop: 6 }
+  line: { flexDirection: "row" },
+  largeLine: { marginTop: 6 }
 });
