@@ -1,5 +1,6 @@
 use actix_web::http::StatusCode;
 use actix_web::{HttpResponse, put, web};
+use anyhow::Context;
 use serde::de::{Error, SeqAccess, Visitor};
 use serde::{Deserialize, Deserializer, Serialize};
 use serde_json::value::RawValue;
@@ -52,13 +53,13 @@ struct RecordLabel {
     id: Option<String>,
 }
 
-impl RejectedRecord {
-    fn new(json: &RawValue, code: ErrorCode, message: &str) -> Self {
-        Self {
+impl PushResponse {
+    fn reject(&mut self, json: &RawValue, code: ErrorCode, message: &str) {
+        self.rejected.push(RejectedRecord {
             label: serde_json::from_str(json.get()).unwrap_or_default(),
             code,
             message: format!("{message:.MAX_MESSAGE_CHARS$}"),
-        }
+        });
     }
 }
 
@@ -78,18 +79,44 @@ pub async fn push_records(
     session: Session,
     body: web::Json<PushRequest>,
 ) -> Result<HttpResponse, ApiError> {
+    let user_id = session.user_id;
+    let records = body.into_inner().records;
+    let envelopes: Vec<serde_json::Result<SyncRecord>> = records
+        .iter()
+        .map(|json| serde_json::from_str(json.get()))
+        .collect();
+    let keys: Vec<RecordKey> = envelopes
+        .iter()
+        .flatten()
+        .map(SyncRecord::get_key)
+        .collect();
+
+    // Validation takes about as long as the lookup, so it runs meanwhile on another thread.
+    let validation = web::block(move || validate_records(envelopes, user_id));
+    let mut account = LockedAccount::acquire_for_request(&state.pool, user_id).await?;
+    let mut batch = BatchMerge::new(find_records(&mut account, &keys).await?);
+    let results = validation.await.context("record validation panicked")?;
+
     let mut response = PushResponse::default();
-    let mut valid_records = Vec::with_capacity(body.records.len());
-    for json in &body.records {
-        match Record::parse(json, session.user_id) {
-            Ok(record) => valid_records.push((json.as_ref(), record)),
+    for (json, result) in records.iter().zip(results) {
+        let record = match result {
+            Ok(record) => record,
             Err(message) => {
-                let rejected = RejectedRecord::new(json, ErrorCode::InvalidRecord, &message);
-                response.rejected.push(rejected);
+                response.reject(json, ErrorCode::InvalidRecord, &message);
+                continue;
+            }
+        };
+        let key = record.get_key();
+        match batch.merge_record(&mut account, record) {
+            MergeOutcome::Accepted => response.accepted.push(key),
+            MergeOutcome::Conflict(current) => response.conflicts.push(current.try_into()?),
+            MergeOutcome::QuotaExceeded => {
+                let message = format!("an account holds at most {MAX_RECORDS_PER_ACCOUNT} records");
+                response.reject(json, ErrorCode::QuotaExceeded, &message);
             }
         }
     }
-    store_records(&state, session.user_id, valid_records, &mut response).await?;
+    commit_batch(&state, account, &batch).await?;
 
     let status = if response.conflicts.is_empty() {
         StatusCode::OK
@@ -99,29 +126,22 @@ pub async fn push_records(
     Ok(HttpResponse::build(status).json(response))
 }
 
-/// Merges and writes `records` in one transaction, with a fixed number of statements.
-async fn store_records(
-    state: &AppState,
+fn validate_records(
+    envelopes: Vec<serde_json::Result<SyncRecord>>,
     user_id: Uuid,
-    records: Vec<(&RawValue, Record)>,
-    response: &mut PushResponse,
-) -> Result<(), ApiError> {
-    let keys: Vec<RecordKey> = records.iter().map(|(_, record)| record.get_key()).collect();
-    let mut account = LockedAccount::acquire_for_request(&state.pool, user_id).await?;
-    let mut batch = BatchMerge::new(find_records(&mut account, &keys).await?);
-    for (json, record) in records {
-        let key = record.get_key();
-        match batch.merge_record(&mut account, record) {
-            MergeOutcome::Accepted => response.accepted.push(key),
-            MergeOutcome::Conflict(current) => response.conflicts.push(current.try_into()?),
-            MergeOutcome::QuotaExceeded => {
-                let message = format!("an account holds at most {MAX_RECORDS_PER_ACCOUNT} records");
-                let rejected = RejectedRecord::new(json, ErrorCode::QuotaExceeded, &message);
-                response.rejected.push(rejected);
-            }
-        }
-    }
+) -> Vec<Result<Record, String>> {
+    envelopes
+        .into_iter()
+        .map(|envelope| Record::parse(envelope.map_err(|error| error.to_string())?, user_id))
+        .collect()
+}
 
+/// Writes the changes of `batch` with a fixed number of statements.
+async fn commit_batch(
+    state: &AppState,
+    mut account: LockedAccount,
+    batch: &BatchMerge,
+) -> Result<(), ApiError> {
     let changed_records = batch.list_changed_records();
     if changed_records.is_empty() {
         return Ok(());

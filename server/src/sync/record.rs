@@ -45,6 +45,15 @@ pub struct SyncRecord {
     data: Option<Box<RawValue>>,
 }
 
+impl SyncRecord {
+    pub fn get_key(&self) -> RecordKey {
+        RecordKey {
+            record_type: self.record_type,
+            id: self.id,
+        }
+    }
+}
+
 /// A valid record, as a row of the `records` table.
 #[derive(Clone)]
 pub struct Record {
@@ -60,10 +69,8 @@ pub struct Record {
 }
 
 impl Record {
-    /// Parses and validates one element of a push by `user_id`.
-    pub fn parse(json: &RawValue, user_id: Uuid) -> Result<Self, String> {
-        let pushed: SyncRecord =
-            serde_json::from_str(json.get()).map_err(|error| error.to_string())?;
+    /// Validates one element of a push by `user_id`.
+    pub fn parse(pushed: SyncRecord, user_id: Uuid) -> Result<Self, String> {
         if pushed.record_type == RecordType::Signature && pushed.id != user_id {
             return Err(format!(
                 "the id of a signature must be the user id {user_id}, got {}",
