@@ -10,7 +10,7 @@ function buildCountUpdate(row, difference) {
 // Append only: entry N upgrades a database from `PRAGMA user_version` N to N + 1.
 // Data columns are nullable because a tombstone has no data. Tables have no foreign keys because
 // sync can deliver a child before its parent.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `
   CREATE TABLE stamps (
     id TEXT PRIMARY KEY NOT NULL,

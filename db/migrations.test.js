@@ -1,5 +1,5 @@
 import { createMemorySqlite } from "../test/services/memorySqlite";
-import { applyMigrations } from "./migrations";
+import { applyMigrations, MIGRATIONS } from "./migrations";
 import { RECORD_TYPES } from "./recordTypes";
 
 let connection;
@@ -37,6 +37,30 @@ test("keeps the rows of a database that is already current", async () => {
   await applyMigrations(connection);
 
   expect(await connection.getAllAsync("SELECT id FROM albums")).toEqual([{ id: "a" }]);
+});
+
+describe("a database of version 1.0.0", () => {
+  beforeEach(async () => {
+    await connection.execAsync(`${MIGRATIONS[0]}; PRAGMA user_version = 1`);
+    await connection.runAsync(
+      `INSERT INTO stamps (id, updated_at, sync_state, day_date, caption, photo_local_uri)
+       VALUES ('a', 1, 'pending', '2027-01-01', 'Rainy walk', 'photos/a.jpg')`
+    );
+  });
+
+  test("keeps its stamps", async () => {
+    const storedStamps = await connection.getAllAsync("SELECT * FROM stamps");
+
+    await applyMigrations(connection);
+
+    expect(await connection.getAllAsync("SELECT * FROM stamps")).toEqual(storedStamps);
+  });
+
+  test("gets the later tables", async () => {
+    await applyMigrations(connection);
+
+    expect(await listColumnNames("uncommitted_photos")).toEqual(["stamp_id"]);
+  });
 });
 
 test("refuses a database from a newer version of the app", async () => {

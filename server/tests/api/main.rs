@@ -14,6 +14,7 @@ mod isolation;
 mod jobs;
 mod login_code;
 mod media;
+mod migrations;
 mod oauth;
 mod photo_relink;
 mod pull;

@@ -1,6 +1,6 @@
 mod app;
 mod client;
-mod database;
+pub mod database;
 mod field_check;
 mod fixtures;
 mod process;
