@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: "10%"
   },
   stamp: { marginBottom: 14, transform: [{ rotate: "-5deg" }] },
-  text: { maxWidth: 240, color: PAPER_COLORS.ink, textAlign: "center" },
+  text: { width: "100%", maxWidth: 240, color: PAPER_COLORS.ink, textAlign: "center" },
   message: { maxHeight: "65%" }
 });
