@@ -89,6 +89,9 @@ async fn rotation_relinks_a_stamp_that_the_dump_holds_without_its_photo() {
 async fn rotation_relinks_a_photo_whose_upload_was_in_progress_during_the_dump() {
     let (app, client) = spawn_signed_in_app().await;
     let stamp = client.create_stamp_with_photo().await;
+    // A real restore stops every instance. This one keeps running, so its clock must precede the
+    // due time, or its deletion job could remove the photo before the rotation.
+    app.advance_clock(TimeDelta::days(-2));
     app.execute_sql(
         "INSERT INTO media_deletions (user_id, photo_key, due_at)
          SELECT user_id, photo_key, now() - interval '1 day' FROM records;
