@@ -10,14 +10,23 @@ import {
   RED,
   YELLOW
 } from "../test/helpers/images";
-import { choosePhoto, dragFinger, expect, getCenter, pinchFingers, test } from "./fixtures";
+import {
+  choosePhoto,
+  dragFinger,
+  expect,
+  getButton,
+  getCenter,
+  pinchFingers,
+  tapButton,
+  test
+} from "./fixtures";
 
 const QUADRANT_CENTERS = [0.25, 0.75].flatMap((y) => [0.25, 0.75].map((x) => [x, y]));
 
 /** Opens the editor on `buffer` and resolves to the crop area. */
 async function openEditor(page, buffer, format = "jpeg") {
   const file = { name: `photo.${format}`, mimeType: `image/${format}`, buffer };
-  await choosePhoto(page.getByRole("button", { name: "Library" }), file);
+  await choosePhoto(getButton(page, "Library"), file);
   const cropArea = page.getByRole("img", { name: "Photo crop" });
   await expect(cropArea.locator("img")).toHaveJSProperty("complete", true);
   return cropArea;
@@ -25,8 +34,8 @@ async function openEditor(page, buffer, format = "jpeg") {
 
 /** Saves the stamp and resolves to the bytes of its stored photo. */
 async function saveStamp(page) {
-  await page.getByRole("button", { name: "Save stamp" }).tap();
-  const photo = page.getByRole("button", { name: /^Stamp, / }).locator("img[src*='/photos/']");
+  await tapButton(page, "Save stamp");
+  const photo = getButton(page, /^Stamp, /).locator("img[src*='/photos/']");
   const bytes = await photo.evaluate(async ({ src }) => [
     ...new Uint8Array(await (await fetch(src)).arrayBuffer())
   ]);

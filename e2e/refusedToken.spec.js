@@ -3,21 +3,23 @@ import {
   createAccount,
   expect,
   generateJpeg,
+  getButton,
   signInWithEmail,
+  tapButton,
   test
 } from "./fixtures";
 
 test("a draft survives the revocation of its session", async ({ page, openApp, server }) => {
   const account = await createAccount(server);
   await openApp({ account });
-  await choosePhoto(page.getByRole("button", { name: "Library" }), await generateJpeg());
+  await choosePhoto(getButton(page, "Library"), await generateJpeg());
   await page.getByRole("textbox", { name: "Caption" }).fill("Rainy walk");
   await Promise.all([
     page.waitForResponse((response) => response.status() === 401),
     account.sendRequest("DELETE", "/auth/session")
   ]);
 
-  await page.getByRole("button", { name: "Save stamp" }).tap();
+  await tapButton(page, "Save stamp");
   await expect(page.getByText(/Your session ended/)).toBeVisible();
   await signInWithEmail(page, server, account.user.authSubject);
 
