@@ -6,6 +6,11 @@ export function formatStampNumber({ seq, dayDate }) {
   return `No. ${seq} / ${formatDayDate(dayDate, "MMM")}`;
 }
 
+/** Returns a label such as "Album: Walks", or null for a stamp in no album. */
+export function formatAlbumLabel({ albumName }) {
+  return albumName ? `Album: ${albumName}` : null;
+}
+
 /** Returns the accessibility label of a stamp, such as "Rainy walk, 14 March 2027, Lisbon". */
 export function describeStamp({ caption, dayDate, postmarkCity }) {
   return [caption || "Stamp", formatDayDate(dayDate), postmarkCity].filter(Boolean).join(", ");

@@ -5,6 +5,7 @@ import { useWindowDimensions } from "react-native";
 import { GUTTERS, MIN_TARGET_SIZE } from "../../constants/theme";
 import { useStampCreation } from "../../hooks/editor/useStampCreation";
 import { useContentWidth } from "../../hooks/useContentWidth";
+import { useFontScale } from "../../hooks/useFontScale";
 import { DAYS_PER_WEEK, getInitialMonthIndex, listMonthsOfYear } from "../../utils/calendarMonths";
 import CalendarMonth from "./CalendarMonth";
 
@@ -27,7 +28,8 @@ function calculateSlotLayout(contentWidth) {
 /** The month sheets of `year`, virtualized. The scroll position is set on mount only. */
 export default function CalendarYear({ year, today }) {
   const [{ firstWeekday }] = useCalendars();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const contentWidth = useContentWidth();
   const makeStamp = useStampCreation();
   const months = useMemo(() => listMonthsOfYear(year), [year]);

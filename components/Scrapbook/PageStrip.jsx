@@ -30,7 +30,7 @@ export default function PageStrip({
   onAdd
 }) {
   const { colors } = useTheme();
-  const animated = !useReducedMotion();
+  const isAnimated = !useReducedMotion();
   const listRef = useRef(null);
   // The list needs the new order as soon as a page is dropped, before the query returns it.
   const [drop, setDrop] = useState(null);
@@ -38,8 +38,12 @@ export default function PageStrip({
   const currentIndex = pageIds.indexOf(currentPageId);
 
   const scrollToCurrentPage = () =>
-    listRef.current?.scrollToIndex({ index: currentIndex, viewPosition: 0.5, animated });
-  useEffect(scrollToCurrentPage, [currentIndex, animated]);
+    listRef.current?.scrollToIndex({
+      index: currentIndex,
+      viewPosition: 0.5,
+      animated: isAnimated
+    });
+  useEffect(scrollToCurrentPage, [currentIndex, isAnimated]);
 
   async function dropPage({ data, from, to }) {
     if (from !== to) {

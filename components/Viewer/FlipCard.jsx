@@ -1,13 +1,13 @@
 import { Pressable, StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
-import { describeStamp, formatStampNumber } from "../../utils/stampLabels";
+import { describeStamp, formatAlbumLabel, formatStampNumber } from "../../utils/stampLabels";
 import StampFace from "../Stamp/StampFace";
 import StampBack from "./StampBack";
 
 /** Both sides of a stamp, animated by the `motion` of `useFlipMotion`. */
 export default function FlipCard({ stamp, size, motion }) {
   const { isShowingBack } = motion;
-  const details = [formatStampNumber(stamp), stamp.albumName && `Album: ${stamp.albumName}`];
+  const details = [formatStampNumber(stamp), formatAlbumLabel(stamp)];
   const label = isShowingBack
     ? [`Back of ${describeStamp(stamp)}`, ...details].filter(Boolean).join(", ")
     : `Front of ${describeStamp(stamp)}`;

@@ -4,7 +4,7 @@ import { useIsLargeText } from "../../hooks/useFontScale";
 import { calculateCaptionFontSize, CAPTION_LINE_HEIGHT } from "../../utils/captionFit";
 import { formatDayDate } from "../../utils/dates";
 import { PHOTO_INSET_RATIO } from "../../utils/stampGeometry";
-import { formatStampNumber } from "../../utils/stampLabels";
+import { formatAlbumLabel, formatStampNumber } from "../../utils/stampLabels";
 import AppText from "../common/AppText";
 import Postmark from "../Stamp/Postmark";
 import StampPaper from "../Stamp/StampPaper";
@@ -67,7 +67,7 @@ export default function StampBack({ stamp, size }) {
             </AppText>
             {stamp.albumName && (
               <AppText {...textProps} numberOfLines={2} style={detailStyle}>
-                {`Album: ${stamp.albumName}`}
+                {formatAlbumLabel(stamp)}
               </AppText>
             )}
           </View>

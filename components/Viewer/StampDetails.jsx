@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { PAPER_COLORS, RADII } from "../../constants/theme";
 import { formatDayDate } from "../../utils/dates";
-import { formatStampNumber } from "../../utils/stampLabels";
+import { formatAlbumLabel, formatStampNumber } from "../../utils/stampLabels";
 import AppText from "../common/AppText";
 
 /** The text of a stamp's back at the full font scale, for which the paper has no room. */
@@ -9,7 +9,7 @@ export default function StampDetails({ stamp }) {
   const details = [
     formatDayDate(stamp.dayDate, "EEEE d MMMM yyyy"),
     stamp.postmarkCity,
-    stamp.albumName && `Album: ${stamp.albumName}`,
+    formatAlbumLabel(stamp),
     formatStampNumber(stamp)
   ];
   return (

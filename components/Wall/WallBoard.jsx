@@ -26,7 +26,6 @@ import { navigateBack } from "../Shell/navigation";
 export default function WallBoard({ wall: { id, name, items } }) {
   const database = useDatabase();
   const requestStampIds = useStampPicker();
-
   const { shareWall } = usePictureSharing();
   const { showMenu } = useNamedRecordActions("wall");
   const { canUndo, runEdit, undoLastEdit } = useUndoHistory();
